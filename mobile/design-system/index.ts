@@ -1,0 +1,7 @@
+export * from "@/design-system/atoms";
+export * from "@/design-system/fonts";
+export * from "@/design-system/layout";
+export * from "@/design-system/molecules";
+export * from "@/design-system/theme";
+export * from "@/design-system/tokens";
+export type { TextVariant } from "@/design-system/typography";

@@ -1,0 +1,32 @@
+import { StyleSheet, useWindowDimensions } from "react-native";
+import { SIZES, SPACING } from "@/design-system/tokens";
+
+const MIN_INLINE_WIDTH = 280;
+
+export const layout = StyleSheet.create({
+  /** The app's gutters, centred on wide screens. */
+  column: {
+    width: "100%",
+    maxWidth: SIZES.column,
+    alignSelf: "center",
+    paddingHorizontal: SPACING.gutter,
+  },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  stack: { gap: SPACING.gap },
+  row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  /** Places children at opposite ends, and wraps them when they do not fit. */
+  spread: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: SPACING.small,
+  },
+});
+
+/** Returns true when the text scale leaves no room for a label and its value on one line. */
+export function useIsStacked(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_INLINE_WIDTH;
+}

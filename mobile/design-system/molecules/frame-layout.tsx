@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from "react";
+import {
+  RefreshControl,
+  type RefreshControlProps,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from "react-native";
+import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { layout } from "@/design-system/layout";
+import { usePalette } from "@/design-system/theme";
+import { SPACING } from "@/design-system/tokens";
+
+export type FrameLayoutProps = {
+  header?: ReactNode;
+  /** Pinned below the body and above the keyboard. Put the main action first. */
+  footer?: ReactNode;
+  /** Omits the bottom safe-area inset, which the tab bar already covers. */
+  hasTabBar?: boolean;
+};
+
+export type RefreshProps = Partial<Pick<RefreshControlProps, "onRefresh" | "refreshing">>;
+
+type FooterProps = { children: ReactNode; onFooterHeightChange?: (height: number) => void };
+
+/** A taller footer scrolls, so that large text and the keyboard never hide the whole body. */
+const MAX_FOOTER_HEIGHT_RATIO = 0.42;
+
+export function FrameLayout({
+  header,
+  footer,
+  hasTabBar,
+  onFooterHeightChange,
+  children,
+}: FrameLayoutProps & FooterProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const pageStyle = {
+    backgroundColor: usePalette().page,
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: hasTabBar ? 0 : insets.bottom,
+  };
+  return (
+    <View role="main" style={[layout.fill, pageStyle]}>
+      <View style={[layout.column, styles.header]}>{header}</View>
+      {children}
+      {footer ? <Footer onFooterHeightChange={onFooterHeightChange}>{footer}</Footer> : null}
+    </View>
+  );
+}
+
+/** Returns the props that the scrolling body and the list body share. */
+export function useBodyScrollProps({
+  onRefresh,
+  refreshing = false,
+}: RefreshProps): ScrollViewProps {
+  const palette = usePalette();
+  return {
+    // Keyboard users must be able to scroll a body that holds no control.
+    tabIndex: 0,
+    keyboardShouldPersistTaps: "handled",
+    style: layout.fill,
+    contentContainerStyle: [layout.column, styles.body],
+    refreshControl: onRefresh && (
+      <RefreshControl
+        refreshing={refreshing}
+        onRefresh={onRefresh}
+        tintColor={palette.text}
+        colors={[palette.text]}
+        progressBackgroundColor={palette.card}
+      />
+    ),
+  };
+}
+
+function Footer({ onFooterHeightChange, children }: FooterProps): ReactElement {
+  const palette = usePalette();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_FOOTER_HEIGHT_RATIO;
+  return (
+    <KeyboardStickyView offset={{ opened: insets.bottom }}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={(event) => onFooterHeightChange?.(event.nativeEvent.layout.height)}
+        style={{ maxHeight, backgroundColor: palette.page }}
+        contentContainerStyle={[layout.column, styles.footer]}
+      >
+        {children}
+      </ScrollView>
+    </KeyboardStickyView>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.gap, paddingTop: SPACING.row, paddingBottom: SPACING.small },
+  // The top padding keeps the first control's focus ring inside the scroll view.
+  body: { flexGrow: 1, paddingTop: 2, paddingBottom: SPACING.gutter },
+  footer: { gap: SPACING.gap, paddingTop: SPACING.gap, paddingBottom: SPACING.row },
+});
