@@ -1,0 +1,14 @@
+export { ApiClient } from "../../dev/ApiClient";
+export { FrozenClock, OffsetClock } from "../../dev/stand-ins/clocks";
+export { createSensorDevice } from "../../dev/stand-ins/gateway/sensor-device";
+export { createEmptyDatabase, createMigratedDatabase, type TestDatabase } from "./databases";
+export * from "./gateways";
+export * from "./homes";
+export * from "./mail";
+export * from "./RawGateway";
+export * from "./RecordingSocket";
+export * from "./TestHome";
+export * from "./TestSensor";
+export * from "./TestServer";
+export * from "./users";
+export * from "./wait";
