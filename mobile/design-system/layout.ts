@@ -11,10 +11,13 @@ export const layout = StyleSheet.create({
     alignSelf: "center",
     paddingHorizontal: SPACING.gutter,
   },
+  /** The top padding keeps the focus ring of the first control inside the scroll view. */
+  scrollContent: { flexGrow: 1, paddingTop: 2, paddingBottom: SPACING.gutter },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
   stack: { gap: SPACING.gap },
   row: { flexDirection: "row", alignItems: "center", gap: SPACING.gap },
+  wrap: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
   /** Places children at opposite ends, and wraps them when they do not fit. */
   spread: {
     flexDirection: "row",

@@ -16,6 +16,7 @@ export const TEXT_STYLES = {
   bodyBold: createTextStyle("Archivo_700Bold", 15, 22),
   control: createTextStyle("Archivo_700Bold", 14, 19),
   caption: createTextStyle("Archivo_400Regular", 13, 19),
+  chip: createTextStyle("Archivo_700Bold", 13, 19),
   tab: createTextStyle("Archivo_700Bold", 11, 15),
   label: { ...createTextStyle("Archivo_800ExtraBold", 12, 17, 1.2), textTransform: "uppercase" },
   monoLabel: { ...createTextStyle("SpaceMono_700Bold", 11, 16, 0.8), textTransform: "uppercase" },

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, Icon, type IconName, Surface, Text, useAnnouncement } from "@/design-system/atoms";
+import { getToneContentColor } from "@/design-system/theme";
 import { RADII, SIZES, SPACING, type Tone } from "@/design-system/tokens";
 
 type BannerAction = { label: string; onPress: () => void; busy?: boolean };
@@ -32,7 +33,7 @@ export function Banner({
   onPress,
   action,
 }: BannerProps): ReactElement {
-  const color = tone === "red" ? "red" : "text";
+  const color = getToneContentColor(tone);
   useAnnouncement(announce ? message : undefined);
   return (
     <Surface tone={tone} onPress={onPress} style={styles.banner}>

@@ -64,7 +64,7 @@ export function useBodyScrollProps({
     tabIndex: 0,
     keyboardShouldPersistTaps: "handled",
     style: layout.fill,
-    contentContainerStyle: [layout.column, styles.body],
+    contentContainerStyle: [layout.column, layout.scrollContent],
     refreshControl: onRefresh && (
       <RefreshControl
         refreshing={refreshing}
@@ -99,7 +99,5 @@ function Footer({ onFooterHeightChange, children }: FooterProps): ReactElement {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.gap, paddingTop: SPACING.row, paddingBottom: SPACING.small },
-  // The top padding keeps the first control's focus ring inside the scroll view.
-  body: { flexGrow: 1, paddingTop: 2, paddingBottom: SPACING.gutter },
   footer: { gap: SPACING.gap, paddingTop: SPACING.gap, paddingBottom: SPACING.row },
 });

@@ -19,3 +19,8 @@ export function resolveContentColor(
   if (background === "fill") return palette.text;
   return color === "muted" ? palette.muted : palette.edge[color];
 }
+
+/** Red is a pale tint, so its content carries the colour; other tones carry it in the fill. */
+export function getToneContentColor(tone: Tone): ContentColor {
+  return tone === "red" ? "red" : "text";
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from "react";
+import { Text } from "@/design-system/atoms/text";
+import type { ContentColor } from "@/design-system/theme";
+import { TEXT_STYLES } from "@/design-system/typography";
+
+type FigureProps = {
+  value: string | number;
+  unit?: string;
+  variant?: "display" | "hero" | "figureLarge" | "figure" | "heading" | "button";
+  color?: ContentColor;
+};
+
+const UNIT_SIZE_RATIO = 0.58;
+
+/** A large value followed by a smaller unit, such as "82%". */
+export function Figure({ value, unit, variant = "figure", color }: FigureProps): ReactElement {
+  const fontSize = Math.round(Number(TEXT_STYLES[variant].fontSize) * UNIT_SIZE_RATIO);
+  return (
+    <Text variant={variant} color={color}>
+      {value}
+      {unit ? (
+        <Text variant={variant} color={color} style={{ fontSize, letterSpacing: 0 }}>
+          {unit}
+        </Text>
+      ) : null}
+    </Text>
+  );
+}

@@ -1,0 +1,56 @@
+import { type ReactElement, useImperativeHandle, useRef } from "react";
+import { type KeyboardTypeOptions, Platform, type TextInput } from "react-native";
+import { applyCodeMask } from "@/design-system/molecules/code-mask";
+import { TextField, type TextFieldProps } from "@/design-system/molecules/text-field";
+import { useCompositionText } from "@/design-system/molecules/use-composition-text";
+import { CODE_INPUT_TEXT_STYLE, MAX_FONT_SCALES } from "@/design-system/typography";
+
+type CodeFieldProps = Omit<TextFieldProps, "value" | "onChangeText" | "maxLength"> & {
+  /** For example "XXXX XXXX" for letters and digits, or "999 999" for digits. */
+  pattern: string;
+  /** Runs before the mask, which would drop lower-case and full-width characters. */
+  normalize: (text: string) => string;
+  /** The code without separators. */
+  value: string;
+  onChangeText: (code: string) => void;
+};
+
+const ASCII_KEYBOARD = Platform.select<KeyboardTypeOptions>({
+  ios: "ascii-capable",
+  android: "visible-password",
+});
+
+export function CodeField({
+  pattern,
+  normalize,
+  value,
+  onChangeText,
+  ref,
+  ...fieldProps
+}: CodeFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const [compositionText, updateCompositionText] = useCompositionText(inputRef);
+  useImperativeHandle(ref, () => inputRef.current as TextInput, []);
+
+  function handleChangeText(text: string): void {
+    updateCompositionText?.(text);
+    onChangeText(applyCodeMask(normalize(text), pattern).unmasked);
+  }
+
+  return (
+    <TextField
+      ref={inputRef}
+      value={compositionText ?? applyCodeMask(normalize(value), pattern).masked}
+      onChangeText={handleChangeText}
+      keyboardType={pattern.includes("X") ? ASCII_KEYBOARD : "number-pad"}
+      autoCapitalize="characters"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      placeholder={pattern.replace(/[X9]/g, "·")}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.code}
+      style={CODE_INPUT_TEXT_STYLE}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  Figure,
+  type IconName,
+  IconText,
+  Surface,
+  type SurfaceProps,
+  Text,
+} from "@/design-system/atoms";
+import { layout } from "@/design-system/layout";
+import { getToneContentColor, usePalette } from "@/design-system/theme";
+import { RADII, SPACING } from "@/design-system/tokens";
+
+type HeroCardProps = SurfaceProps & {
+  label: string;
+  icon?: IconName;
+  value: string | number;
+  unit?: string;
+  /** Sits opposite the value, or below it when both do not fit. */
+  trailing?: ReactNode;
+};
+
+/** The main status of a screen. `children` are the lines below the value. */
+export function HeroCard({
+  label,
+  icon,
+  value,
+  unit,
+  trailing,
+  style,
+  children,
+  ...surfaceProps
+}: HeroCardProps): ReactElement {
+  const palette = usePalette();
+  const { tone = "quiet", level } = surfaceProps;
+  const labelProps = {
+    variant: "label",
+    color: getToneContentColor(tone),
+    headingLevel: 2,
+  } as const;
+  const alarmStyle = tone === "red" && { borderWidth: 1.5, borderColor: palette.edge.red };
+  return (
+    <Surface style={[styles.card, alarmStyle, style]} {...surfaceProps}>
+      <View style={layout.spread}>
+        <View style={[layout.shrink, icon && styles.spaced]}>
+          {icon ? (
+            <IconText icon={icon} iconSize={22} {...labelProps}>
+              {label}
+            </IconText>
+          ) : (
+            <Text {...labelProps}>{label}</Text>
+          )}
+          <Figure variant={level ? "display" : "hero"} value={value} unit={unit} />
+        </View>
+        {trailing}
+      </View>
+      {children}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.small, padding: SPACING.hero, borderRadius: RADII.hero },
+  spaced: { gap: SPACING.hero },
+});
