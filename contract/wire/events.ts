@@ -21,6 +21,8 @@ export const EVENT_TYPES = [
 export type EventType = (typeof EVENT_TYPES)[number];
 
 export type EventDetails = {
+  /** armed: the end of the exit delay, if the home had an entry door. */
+  exitDelayUntil?: IsoDateTime;
   /** lowBattery */
   batteryPct?: number;
   /** gatewayOnline: the time between two heartbeats. */

@@ -1,0 +1,4 @@
+export interface Clock {
+  /** Returns the current time in epoch milliseconds. */
+  now(): number;
+}
