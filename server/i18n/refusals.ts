@@ -1,0 +1,68 @@
+import { type Language, LIMITS } from "@sillwatch/contract";
+import type { RefusalCode } from "../domain/RefusalError";
+
+const MESSAGES: Record<Language, Record<RefusalCode, string>> = {
+  en: {
+    malformedRequest: "The request could not be read. Send valid JSON to a valid address.",
+    wrongPairingCode: "That serial and pairing code don't match. Check the gateway's label.",
+    wrongGatewayType: "This gateway is the other type. Switch between Wi-Fi and SIM.",
+    pauseDateOutOfRange: `Choose a day from today up to ${LIMITS.watchOverPauseDays} days ahead.`,
+    notSignedIn: "Sign in to continue.",
+    wrongGatewaySecret: "The secret is wrong or belongs to another gateway.",
+    ownerOnly: "Only the home's owner can do this.",
+    notFound: "Not found.",
+    homeNotFound: "This home no longer exists, or you are not a member of it.",
+    sensorNotFound: "This sensor is not in any of your homes.",
+    alertNotFound: "This alert is not in any of your homes.",
+    gatewayMissing: "Add a gateway first.",
+    gatewayOffline: "Gateway offline",
+    gatewayInUse: "This gateway is in use in another home. Remove it there first.",
+    homeHasGateway: "This home already has a gateway. Remove it in Settings first.",
+    homeArmed: "Disarm the home first.",
+    homeLimit: `You can own at most ${LIMITS.ownedHomesPerUser} homes.`,
+    sensorExists: "This sensor is already in this home.",
+    sensorLimit: `A home can have at most ${LIMITS.sensorsPerHome} sensors.`,
+    bodyTooLarge: `A request can be at most ${LIMITS.bodyBytes / 1024} kB.`,
+    tooManyMessages: `A request can hold at most ${LIMITS.gatewayMessagesPerRequest} messages.`,
+    tooManyCalls: `The limit is ${LIMITS.callsPerMinute} requests a minute. Try again shortly.`,
+    tooManyAnonymousCalls: `The limit is ${LIMITS.anonymousCallsPerMinute} requests a minute from one network before signing in. Try again shortly.`,
+    tooManyAttempts: `The limit is ${LIMITS.failedAttempts} wrong tries in ${LIMITS.failedAttemptWindowMinutes} minutes. Try again later.`,
+    internalError: "Something went wrong on our side. Try again.",
+    databaseUnavailable: "The service is unavailable. Try again shortly.",
+    overloaded: "The service is busy. Try again shortly.",
+  },
+  ja: {
+    malformedRequest: "リクエストを読み取れません。正しいアドレスに正しいJSONを送信してください。",
+    wrongPairingCode:
+      "シリアル番号とペアリングコードが一致しません。本体のラベルを確認してください。",
+    wrongGatewayType: "ゲートウェイの種類が違います。Wi-FiとSIMを切り替えてください。",
+    pauseDateOutOfRange: `今日から${LIMITS.watchOverPauseDays}日後までの日付を選んでください。`,
+    notSignedIn: "サインインしてください。",
+    wrongGatewaySecret: "シークレットが正しくないか、別のゲートウェイのものです。",
+    ownerOnly: "この操作はオーナーだけが行えます。",
+    notFound: "見つかりません。",
+    homeNotFound: "このホームは削除されたか、あなたはメンバーではありません。",
+    sensorNotFound: "このセンサーはあなたのホームにありません。",
+    alertNotFound: "このアラートはあなたのホームにありません。",
+    gatewayMissing: "先にゲートウェイを追加してください。",
+    gatewayOffline: "ゲートウェイがオフラインです",
+    gatewayInUse: "このゲートウェイは別のホームで使用中です。先にそちらで取り外してください。",
+    homeHasGateway: "このホームにはすでにゲートウェイがあります。先に設定から取り外してください。",
+    homeArmed: "先に警戒を解除してください。",
+    homeLimit: `所有できるホームは${LIMITS.ownedHomesPerUser}件までです。`,
+    sensorExists: "このセンサーはすでに登録されています。",
+    sensorLimit: `1つのホームに登録できるセンサーは${LIMITS.sensorsPerHome}台までです。`,
+    bodyTooLarge: `リクエストは${LIMITS.bodyBytes / 1024} kBまでです。`,
+    tooManyMessages: `1回に送れるメッセージは${LIMITS.gatewayMessagesPerRequest}件までです。`,
+    tooManyCalls: `リクエストは1分間に${LIMITS.callsPerMinute}回までです。少し待ってからお試しください。`,
+    tooManyAnonymousCalls: `サインイン前のリクエストは、同じネットワークから1分間に${LIMITS.anonymousCallsPerMinute}回までです。少し待ってからお試しください。`,
+    tooManyAttempts: `入力の誤りは${LIMITS.failedAttemptWindowMinutes}分間に${LIMITS.failedAttempts}回までです。時間をおいてお試しください。`,
+    internalError: "サーバーで問題が発生しました。もう一度お試しください。",
+    databaseUnavailable: "現在サービスを利用できません。少し待ってからお試しください。",
+    overloaded: "サービスが混み合っています。少し待ってからお試しください。",
+  },
+};
+
+export function getRefusalMessage(code: RefusalCode, language: Language): string {
+  return MESSAGES[language][code];
+}

@@ -1,0 +1,99 @@
+import { setTimeout as delay } from "node:timers/promises";
+import { CompiledQuery } from "kysely";
+import pg from "pg";
+import type { Logger } from "pino";
+import type { Broadcast } from "../../domain/broadcast";
+import type { Database } from "./database";
+import { getClientConfig } from "./pool";
+
+const CHANNEL = "sillwatch";
+const RECONNECT_DELAY_MS = 250;
+const PING_INTERVAL_MS = 5_000;
+
+/** One NOTIFY for each element of the JSON array `$1`. Each must stay under 8,000 bytes. */
+export const PUBLISH_SQL = `
+  select count(pg_notify('${CHANNEL}', broadcast::text)) from json_array_elements($1) broadcast`;
+
+export type BroadcastSubscriber = {
+  handleBroadcast(broadcast: Broadcast): void;
+  /** Called after a reconnect, because broadcasts committed during the break are lost. */
+  resynchronize(): Promise<void> | void;
+};
+
+/** Sends `broadcasts` to every process when `transaction` commits. */
+export async function publishBroadcasts(
+  transaction: Database,
+  broadcasts: Broadcast[],
+): Promise<void> {
+  await transaction.executeQuery(CompiledQuery.raw(PUBLISH_SQL, [JSON.stringify(broadcasts)]));
+}
+
+/** Holds this process's LISTEN connection, and replaces it when it breaks or stops answering. */
+export class BroadcastListener {
+  #client: pg.Client | null = null;
+  #isClosed = false;
+
+  constructor(
+    private readonly databaseUrl: string,
+    private readonly subscribers: BroadcastSubscriber[],
+    private readonly log: Logger,
+  ) {}
+
+  get isConnected(): boolean {
+    return this.#client !== null;
+  }
+
+  async connect(): Promise<void> {
+    const config = { ...getClientConfig(this.databaseUrl), query_timeout: PING_INTERVAL_MS };
+    const client = new pg.Client(config);
+    client.on("error", (error) => this.log.warn({ err: error }, "LISTEN connection failed"));
+    // Held back until missed removals are applied, so that a removed member receives nothing.
+    const heldPayloads: string[] = [];
+    client.on("notification", ({ payload = "" }) => {
+      if (this.#client === client) this.#dispatch(payload);
+      else heldPayloads.push(payload);
+    });
+    try {
+      await client.connect();
+      await client.query(`listen ${CHANNEL}`);
+      for (const subscriber of this.subscribers) await subscriber.resynchronize();
+      // Fails if the connection broke meanwhile, before there was an `end` handler.
+      await client.query("select 1");
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
+    if (this.#isClosed) return client.end();
+
+    this.#client = client;
+    for (const payload of heldPayloads.splice(0)) this.#dispatch(payload);
+    const pingTimer = setInterval(() => {
+      client.query("select 1").catch(() => client.end());
+    }, PING_INTERVAL_MS);
+    client.once("end", () => {
+      clearInterval(pingTimer);
+      this.#client = null;
+      void this.#reconnect();
+    });
+  }
+
+  async close(): Promise<void> {
+    this.#isClosed = true;
+    await this.#client?.end();
+  }
+
+  async #reconnect(): Promise<void> {
+    while (!this.#isClosed && !this.isConnected) {
+      await this.connect().catch(() => delay(RECONNECT_DELAY_MS));
+    }
+  }
+
+  #dispatch(payload: string): void {
+    try {
+      const broadcast = JSON.parse(payload) as Broadcast;
+      for (const subscriber of this.subscribers) subscriber.handleBroadcast(broadcast);
+    } catch (error) {
+      this.log.error({ err: error }, "Broadcast dispatch failed");
+    }
+  }
+}

@@ -1,0 +1,51 @@
+import { runMigrations, Logger as WorkerLogger } from "graphile-worker";
+import { type Migration, Migrator, sql } from "kysely";
+import type pg from "pg";
+import { createDatabase } from "./database";
+import { ACCOUNTS_MIGRATION } from "./migrations/001-accounts";
+import { HOMES_MIGRATION } from "./migrations/002-homes";
+import { EVENTS_MIGRATION } from "./migrations/003-events";
+import { DELIVERY_MIGRATION } from "./migrations/004-delivery";
+import { WEATHER_MIGRATION } from "./migrations/005-weather";
+import { createPool } from "./pool";
+
+/** A released migration never changes; a schema change appends one. */
+const MIGRATIONS: Record<string, Migration> = {
+  "001-accounts": createMigration(ACCOUNTS_MIGRATION),
+  "002-homes": createMigration(HOMES_MIGRATION),
+  "003-events": createMigration(EVENTS_MIGRATION),
+  "004-delivery": createMigration(DELIVERY_MIGRATION),
+  "005-weather": createMigration(WEATHER_MIGRATION),
+};
+
+/** Migrates our schema and the job queue's. Concurrent processes take turns. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  // This pool has no timeouts: a migration, or the wait for another process's, can be long.
+  const pool = createPool(databaseUrl, { max: 2 });
+  try {
+    const lockClient = await pool.connect();
+    try {
+      await lockClient.query("select pg_advisory_lock(hashtext('sillwatch.migrate'))");
+      await applyMigrations(pool);
+    } finally {
+      lockClient.release();
+    }
+  } finally {
+    await pool.end();
+  }
+}
+
+async function applyMigrations(pool: pg.Pool): Promise<void> {
+  await runMigrations({ pgPool: pool, logger: new WorkerLogger(() => () => {}) });
+  const provider = { getMigrations: async () => MIGRATIONS };
+  const { error } = await new Migrator({ db: createDatabase(pool), provider }).migrateToLatest();
+  if (error) throw error;
+}
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(database) {
+      await sql.raw(statements).execute(database);
+    },
+  };
+}

@@ -1,0 +1,46 @@
+import { userInfo } from "node:os";
+import pg from "pg";
+
+/** Bounds every wait of a request, so that an unresponsive database answers 503. */
+export const REQUEST_TIMEOUTS = {
+  lock_timeout: 5_000,
+  query_timeout: 10_000,
+  // Frees the home locks of a process that is frozen or cut off.
+  idle_in_transaction_session_timeout: 10_000,
+} as const satisfies pg.PoolConfig;
+
+const CONNECT_TIMEOUT_MS = 5_000;
+
+// Every bigint is a time in milliseconds or a count, which a number holds exactly.
+const types = new pg.TypeOverrides();
+types.setTypeParser(pg.types.builtins.INT8, Number);
+
+export function getClientConfig(databaseUrl: string): pg.ClientConfig {
+  // pg takes its default user from $USER, which service managers leave unset.
+  pg.defaults.user ??= getOperatingSystemUser();
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    keepAlive: true,
+    types,
+  };
+}
+
+export function createPool(databaseUrl: string, config: pg.PoolConfig): pg.Pool {
+  const pool = new pg.Pool({ ...getClientConfig(databaseUrl), idleTimeoutMillis: 0, ...config });
+  // An unhandled `error` event ends the process. The affected query rejects with the same error.
+  pool.on("error", ignoreError);
+  pool.on("connect", (client) => client.on("error", ignoreError));
+  return pool;
+}
+
+function getOperatingSystemUser(): string | undefined {
+  try {
+    return userInfo().username;
+  } catch {
+    // A container's user id may have no name; DATABASE_URL must then name the user.
+    return undefined;
+  }
+}
+
+function ignoreError(): void {}

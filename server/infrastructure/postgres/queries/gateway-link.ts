@@ -1,0 +1,65 @@
+import type pg from "pg";
+import type { ArmEvent } from "../../../domain/home/arm-history";
+import type { QueuedCommand } from "../../../domain/home/state";
+import type { EpochMs } from "../../../domain/time";
+
+// These run for every gateway call, so they are prepared statements instead of Kysely queries.
+
+export type CommandQueue = {
+  serial: string;
+  secretHash: string;
+  pairingId: string | null;
+  commands: QueuedCommand[] | null;
+};
+
+export async function readSecretHashes(
+  client: pg.PoolClient,
+  serials: string[],
+): Promise<Map<string, string>> {
+  const { rows } = await client.query<[string, string]>({
+    name: "read-secret-hashes",
+    text: "select serial, secret_hash from gateway_devices where serial = any($1)",
+    values: [serials],
+    rowMode: "array",
+  });
+  return new Map(rows);
+}
+
+export async function readStoredDeduplicationKeys(
+  client: pg.PoolClient,
+  keys: string[],
+): Promise<{ homeId: string; key: string }[]> {
+  if (keys.length === 0) return [];
+  const { rows } = await client.query<{ homeId: string; key: string }>({
+    name: "read-deduplication-keys",
+    text: `select home_id as "homeId", deduplication_key as key
+      from events where deduplication_key = any($1)`,
+    values: [keys],
+  });
+  return rows;
+}
+
+export async function readArmHistory(
+  client: pg.PoolClient,
+  homeId: string,
+  since: EpochMs,
+): Promise<ArmEvent[]> {
+  const { rows } = await client.query<ArmEvent>({
+    name: "read-arm-history",
+    text: `select type, occurred_at as "occurredAt", details from events
+      where home_id = $1 and type in ('armed', 'disarmed') and occurred_at >= $2
+      order by occurred_at, id`,
+    values: [homeId, since],
+  });
+  return rows;
+}
+
+export async function readCommandQueues(pool: pg.Pool, serials: string[]): Promise<CommandQueue[]> {
+  const { rows } = await pool.query<CommandQueue>({
+    name: "read-command-queues",
+    text: `select serial, secret_hash as "secretHash", id as "pairingId", commands
+      from gateway_devices left join gateways using (serial) where serial = any($1)`,
+    values: [serials],
+  });
+  return rows;
+}

@@ -1,0 +1,18 @@
+import type pg from "pg";
+import type { Logger } from "pino";
+import type { Registry } from "prom-client";
+import type { Adapters } from "../domain/ports/Adapters";
+import type { Clock } from "../domain/ports/Clock";
+import type { Database } from "../infrastructure/postgres/database";
+
+/** What every use case is given. */
+export type ServiceContext = {
+  /** Kysely on `pool`. Inside a transaction, use the transaction, or the pool can run dry. */
+  database: Database;
+  pool: pg.Pool;
+  clock: Clock;
+  log: Logger;
+  metrics: Registry;
+  adapters: Adapters;
+  publicUrl: string;
+};
