@@ -1,15 +1,18 @@
 import { userInfo } from "node:os";
-import pg from "pg";
+import type pg from "pg";
+import { createPool } from "../server/infrastructure/postgres/pool";
 
-const DEFAULT_DATABASE_URL = "postgres://localhost/sillwatch_dev";
+const DEFAULT_DATABASE_URL = "postgres://localhost:5432/sillwatch_dev";
 
 /** Returns DATABASE_URL or its default, with `databaseName` in place of its own if given. */
 export function getDatabaseUrl(databaseName?: string): string {
-  const url = new URL(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
-  // pg takes its default user from $USER, which may be unset.
-  if (!url.username && !url.searchParams.has("user")) {
-    url.searchParams.set("user", process.env.PGUSER || userInfo().username);
+  const text = process.env.DATABASE_URL || DEFAULT_DATABASE_URL;
+  if (!URL.canParse(text)) {
+    throw new Error(`DATABASE_URL must be a URL such as ${DEFAULT_DATABASE_URL}.`);
   }
+  const url = new URL(text);
+  // pg takes its default user from $USER, which may be unset.
+  url.username ||= process.env.PGUSER || userInfo().username;
   if (databaseName) url.pathname = `/${databaseName}`;
   return url.href;
 }
@@ -20,14 +23,11 @@ export async function runQuery<Row extends pg.QueryResultRow>(
   text: string,
   values?: unknown[],
 ): Promise<Row[]> {
-  const client = new pg.Client({ connectionString: databaseUrl });
-  // A lost connection also rejects the running query, which reports it.
-  client.on("error", () => {});
-  await client.connect();
+  const pool = createPool(databaseUrl, { max: 1 });
   try {
-    return (await client.query<Row>(text, values)).rows;
+    return (await pool.query<Row>(text, values)).rows;
   } finally {
-    await client.end();
+    await pool.end();
   }
 }
 

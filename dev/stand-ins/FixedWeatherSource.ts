@@ -1,9 +1,7 @@
 import { HOUR_MS } from "@sillwatch/contract";
-import type { Clock, WeatherSource } from "@sillwatch/server";
+import type { Clock, SourceWarning, WeatherReport, WeatherSource } from "@sillwatch/server";
 
-type WeatherReport = Awaited<ReturnType<WeatherSource["fetch"]>>;
 type Position = Parameters<WeatherSource["fetch"]>[0];
-export type IssuedWarning = WeatherReport["warnings"][number];
 
 /** `throw` rejects each fetch; `hang` never settles it. */
 export type WeatherFault = "throw" | "hang";
@@ -17,7 +15,7 @@ export class FixedWeatherSource implements WeatherSource {
     today: { condition: "rain", highC: 21, lowC: 14, precipitationPct: 70 },
     tomorrow: { condition: "clear", highC: 23, lowC: 13, precipitationPct: 10 },
   };
-  warnings: IssuedWarning[] = [];
+  warnings: SourceWarning[] = [];
   fault: WeatherFault | null = null;
   readonly fetchedPositions: Position[] = [];
   private readonly watchers = new Set<() => void>();
@@ -38,7 +36,7 @@ export class FixedWeatherSource implements WeatherSource {
   }
 
   /** Adds a six-hour heavy rain warning. The server sees it at its next refresh. */
-  issueWarning(overrides: Partial<IssuedWarning> = {}): IssuedWarning {
+  issueWarning(overrides: Partial<SourceWarning> = {}): SourceWarning {
     const now = this.clock.now();
     this.issuedCount += 1;
     const warning = {

@@ -62,3 +62,10 @@ export class Mailbox extends EventEmitter<{ received: [ReceivedMail] }> {
     this.emit("received", message);
   }
 }
+
+/** Returns the `code` parameter of the link in `mail`. */
+export function findMailedCode(mail: ReceivedMail): string {
+  const code = mail.links.map((link) => new URL(link).searchParams.get("code")).find(Boolean);
+  if (!code) throw new Error(`The mail "${mail.subject}" has no link with a code parameter`);
+  return code;
+}

@@ -12,7 +12,7 @@ export function registerGateway(
   server: TestServer,
   type: GatewayType = "wifi",
 ): Promise<GatewayCredentials> {
-  return provisionGateway(server.database.url, type, server.clock);
+  return provisionGateway(server.database.url, type);
 }
 
 /** Returns a registered, unclaimed stand-in gateway that sends heartbeats while time advances. */

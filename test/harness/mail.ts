@@ -1,4 +1,4 @@
-import type { ReceivedMail } from "../../dev/stand-ins/Mailbox";
+import { findMailedCode, type ReceivedMail } from "../../dev/stand-ins/Mailbox";
 import type { TestServer } from "./TestServer";
 import { waitUntil } from "./wait";
 
@@ -10,8 +10,5 @@ export async function readLatestMail(server: TestServer, address: string): Promi
 
 /** Returns the `code` of the link in the newest mail to `address`. */
 export async function readMailedCode(server: TestServer, address: string): Promise<string> {
-  const mail = await readLatestMail(server, address);
-  const code = mail.links.map((link) => new URL(link).searchParams.get("code")).find(Boolean);
-  if (!code) throw new Error(`The mail "${mail.subject}" has no link with a code parameter`);
-  return code;
+  return findMailedCode(await readLatestMail(server, address));
 }

@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from "node:timers/promises";
-import pg from "pg";
+import { createPool } from "../../server/infrastructure/postgres/pool";
 
 const POLL_INTERVAL_MS = 15;
 const DEFAULT_TIMEOUT_MS = 15_000;
@@ -21,18 +21,16 @@ export async function waitUntil<Value>(
 
 /** Resolves once no job is running or due. A failed job that waits for its retry does not count. */
 export async function waitForJobs(databaseUrl: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl });
-  client.on("error", () => {});
-  await client.connect();
+  const pool = createPool(databaseUrl, { max: 1 });
   try {
     await waitUntil(async () => {
-      const { rowCount } = await client.query(
+      const { rowCount } = await pool.query(
         `select from graphile_worker.jobs
          where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`,
       );
       return rowCount === 0;
     }, "the job queue to drain");
   } finally {
-    await client.end();
+    await pool.end();
   }
 }

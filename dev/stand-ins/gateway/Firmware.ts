@@ -51,7 +51,7 @@ export class Firmware {
     }
     applyDetection(this.state, sensor, type, this.clock.now());
     this.state.detectionCount += 1;
-    const id = `detection-${this.state.detectionCount}`;
+    const id = `${this.clock.now()}-${this.state.detectionCount}`;
     this.state.backlog.push({ ...this.readSensor(device), type, level, id });
   }
 

@@ -10,8 +10,6 @@ const RESPONSE_TIMEOUT_MS = 15 * SECOND_MS;
 export type LinkFailure =
   /** 400: sending the same request again cannot succeed. */
   | "rejected"
-  /** 429 */
-  | "throttled"
   /** Any other status, a timeout or a network error. */
   | "unreachable";
 
@@ -46,8 +44,7 @@ export class GatewayLink {
       const response = await fetch(`${this.serverUrl}${path}`, { ...init, headers });
       const text = await response.text();
       if (response.ok) return { outcome: "delivered", body: JSON.parse(text) };
-      if (response.status === 400) return { outcome: "rejected" };
-      return { outcome: response.status === 429 ? "throttled" : "unreachable" };
+      return { outcome: response.status === 400 ? "rejected" : "unreachable" };
     } catch {
       return { outcome: "unreachable" };
     }

@@ -7,7 +7,7 @@ import { GatewayLink, type LinkFailure } from "./GatewayLink";
 import type { SensorDevice } from "./sensor-device";
 
 const RETRY_INTERVAL_MS = SECOND_MS;
-/** A claim need not come with a command, so an unpaired gateway polls briefly to notice one. */
+/** A claim between two polls does not end the second, so an unpaired gateway keeps them short. */
 const UNPAIRED_WAIT_SECONDS = 1;
 
 export type GatewayCredentials = {
@@ -24,6 +24,8 @@ export type StandInGatewayOptions = {
   /** The sensors in radio range. Several gateways can share one array. */
   sensorDevices?: SensorDevice[];
   state?: FirmwareState;
+  isPluggedIn?: boolean;
+  isLinkUp?: boolean;
 };
 
 export type FlushOutcome = "delivered" | LinkFailure;
@@ -33,14 +35,19 @@ export class StandInGateway {
   readonly credentials: GatewayCredentials;
   readonly sensorDevices: SensorDevice[];
   /** While false, messages collect in the backlog and no command arrives. */
-  isLinkUp = true;
-  private hasPower = true;
+  isLinkUp: boolean;
+  /** Awaited between applying commands and acknowledging them, as a write to flash would be. */
+  saveState: () => Promise<void> = async () => {};
+  private hasPower: boolean;
   private readonly firmware: Firmware;
   private readonly link: GatewayLink;
   private lastExchange: Promise<unknown> = Promise.resolve();
   private background: { controller: AbortController; finished: Promise<unknown> } | null = null;
 
-  constructor({ serverUrl, credentials, clock, sensorDevices = [], state }: StandInGatewayOptions) {
+  constructor(options: StandInGatewayOptions) {
+    const { serverUrl, credentials, clock, sensorDevices = [], state } = options;
+    this.isLinkUp = options.isLinkUp ?? true;
+    this.hasPower = options.isPluggedIn ?? true;
     this.credentials = credentials;
     this.sensorDevices = sensorDevices;
     this.link = new GatewayLink(serverUrl, credentials.secret);
@@ -102,6 +109,7 @@ export class StandInGateway {
         const hasNewCommand = commands.some(({ id }) => !appliedCommandIds.includes(id));
         this.firmware.receiveCommands(result.body);
         if (!hasNewCommand && pairingId === knownPairingId) return this.sendMessages();
+        await this.saveState();
       }
     });
   }
@@ -140,7 +148,7 @@ export class StandInGateway {
       if (!heartbeat && batch.length === 0) return "delivered";
 
       const result = await this.link.postMessages(heartbeat ? [heartbeat] : batch);
-      if (result.outcome === "throttled" || result.outcome === "unreachable") return result.outcome;
+      if (result.outcome === "unreachable") return result.outcome;
       if (heartbeat) this.firmware.confirmHeartbeat(heartbeat);
       else this.firmware.removeFromBacklog(batch);
       if (result.outcome === "delivered") this.firmware.receiveEventsResponse(result.body);

@@ -4,10 +4,13 @@ import type { FirmwareState } from "./firmware-state";
 export function applyCommand(state: FirmwareState, command: GatewayCommand, now: number): void {
   switch (command.cmd) {
     case "arm":
+      if (command.exitDelayUntil !== state.arming?.serverExitDelayUntil)
+        state.entryDelayUntil = null;
       state.arming = {
         sirenSeconds: command.sirenSeconds,
         entryDelaySeconds: command.entryDelaySeconds,
         exitDelayUntil: command.exitDelayUntil ? toGatewayTime(state, command.exitDelayUntil) : now,
+        serverExitDelayUntil: command.exitDelayUntil,
       };
       return;
     case "disarm":

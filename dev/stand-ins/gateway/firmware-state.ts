@@ -1,4 +1,10 @@
-import type { AckMessage, DetectionMessage, Language, StatusMessage } from "@sillwatch/contract";
+import type {
+  AckMessage,
+  DetectionMessage,
+  IsoDateTime,
+  Language,
+  StatusMessage,
+} from "@sillwatch/contract";
 
 /** Heartbeats are never buffered. */
 export type BufferedMessage = DetectionMessage | StatusMessage | AckMessage;
@@ -10,7 +16,13 @@ export type PairedSensor = {
   checkInDueAt: number;
 };
 
-export type Arming = { sirenSeconds: number; entryDelaySeconds: number; exitDelayUntil: number };
+export type Arming = {
+  sirenSeconds: number;
+  entryDelaySeconds: number;
+  exitDelayUntil: number;
+  /** The command's `exitDelayUntil`, which tells a new arming from a change of settings. */
+  serverExitDelayUntil: IsoDateTime | null;
+};
 
 export type Announcement = { text: string; language: Language; spokenAt: number };
 

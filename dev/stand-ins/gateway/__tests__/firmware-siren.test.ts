@@ -69,3 +69,11 @@ test("an impact on an entry door skips the entry delay", () => {
   firmware.detect(device, "impact", 4);
   expect(firmware.getState().sirenUntil).not.toBeNull();
 });
+
+test("a new arming that superseded a disarm cancels the entry delay", () => {
+  const { firmware, device, clock, sendCommand } = createFirmware({ entryDoor: true });
+  sendCommand(ARM_COMMAND);
+  firmware.detect(device, "open");
+  sendCommand({ ...ARM_COMMAND, exitDelayUntil: new Date(clock.now() + 60_000).toISOString() });
+  expect(firmware.getState().entryDelayUntil).toBeNull();
+});

@@ -1,0 +1,60 @@
+import { randomUUID } from "node:crypto";
+import type { Page } from "@playwright/test";
+import { WEB_APP_PATH } from "@sillwatch/contract";
+import type { ReverseProxy } from "../../../dev/ReverseProxy";
+import { PUSH_STORAGE_KEYS } from "../../../dev/stand-ins/push-protocol";
+import type { PushPermission } from "../../../mobile/domain/ports/PushReceiver";
+import { STORAGE_KEYS } from "../../../mobile/store/persistence/storage-keys";
+import type { TestServer, TestUser } from "../backend";
+
+export type OpenAppOptions = {
+  /** A deep link below /app/, such as `homes/${homeId}`. */
+  path?: string;
+  /** Defaults to "granted". */
+  pushPermission?: PushPermission;
+  /** Shows this device's pushes as banners, which cover the screen's header. */
+  showPushes?: boolean;
+  /** A page of another browser context, for a second phone. */
+  page?: Page;
+};
+
+/** Opens the app with the session of `user`, or signed out for null. */
+export type OpenApp = (user: TestUser | null, options?: OpenAppOptions) => Promise<void>;
+
+export function createAppOpener(
+  defaultPage: Page,
+  server: TestServer,
+  proxy: ReverseProxy,
+): OpenApp {
+  return async (user, options = {}) => {
+    const { path = "", pushPermission = "granted", showPushes, page = defaultPage } = options;
+    await seedStorage(page, {
+      [PUSH_STORAGE_KEYS.permission]: pushPermission,
+      ...(user && {
+        [STORAGE_KEYS.token]: JSON.stringify(user.token),
+        [STORAGE_KEYS.user]: JSON.stringify(user.session.user),
+      }),
+    });
+    if (showPushes) {
+      server.push.on("sent", ({ tokens, payload }) => proxy.pushRelay.deliverPush(tokens, payload));
+    }
+
+    const registersToken = user && showPushes && pushPermission === "granted";
+    await Promise.all([
+      registersToken && page.waitForResponse("**/push-tokens"),
+      page.goto(`${proxy.url}${WEB_APP_PATH}/${path}`),
+    ]);
+  };
+}
+
+/** Writes `items` to local storage before the next page load only, so that a reload keeps changes. */
+async function seedStorage(page: Page, items: Record<string, string>): Promise<void> {
+  await page.addInitScript(
+    ({ items, markerKey }) => {
+      if (location.protocol !== "http:" || localStorage.getItem(markerKey)) return;
+      localStorage.setItem(markerKey, "true");
+      for (const [key, value] of Object.entries(items)) localStorage.setItem(key, value);
+    },
+    { items, markerKey: `seeded-${randomUUID()}` },
+  );
+}
