@@ -1,10 +1,10 @@
 // Renders the app's icons from mobile/assets/source/mark.svg.
 // Usage: npx tsx dev/assets/render-icons.ts
-import { execFileSync } from "node:child_process";
 import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { chromium } from "@playwright/test";
 import { PALETTES } from "../../mobile/design-system/tokens";
+import { getLaunchOptions } from "../../test/harness/browser/chromium";
 
 type IconSpec = {
   sizePx: number;
@@ -32,8 +32,7 @@ const ICON_SPECS: Record<string, IconSpec> = {
 };
 
 const markSvg = await readFile(path.join(ASSETS_DIRECTORY, "source/mark.svg"), "utf8");
-const executablePath = execFileSync("which", ["chromium"], { encoding: "utf8" }).trim();
-const browser = await chromium.launch({ executablePath });
+const browser = await chromium.launch(getLaunchOptions());
 try {
   const page = await browser.newPage();
   for (const [name, spec] of Object.entries(ICON_SPECS)) {

@@ -1,5 +1,6 @@
 export * from "@/design-system/atoms";
 export * from "@/design-system/fonts";
+export { KeyboardProvider } from "@/design-system/keyboard";
 export * from "@/design-system/layout";
 export * from "@/design-system/molecules";
 export * from "@/design-system/theme";

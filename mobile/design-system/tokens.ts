@@ -112,6 +112,9 @@ export const RADII = {
 
 export const SIZES = { target: 44, control: 56, row: 64, alarmButton: 80, column: 560 } as const;
 
-export const DURATIONS_MS = { fill: 500, thumb: 300 } as const;
+export const TRANSITIONS = {
+  fill: { transitionProperty: "width", transitionDuration: "500ms" },
+  thumb: { transitionProperty: "transform", transitionDuration: "300ms" },
+} as const;
 
 export const OPACITIES = { pressed: 0.65, disabled: 0.45 } as const;

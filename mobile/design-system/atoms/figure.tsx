@@ -1,12 +1,15 @@
 import type { ReactElement } from "react";
+import { Text as NativeText } from "react-native";
 import { Text } from "@/design-system/atoms/text";
 import type { ContentColor } from "@/design-system/theme";
 import { TEXT_STYLES } from "@/design-system/typography";
 
+export type FigureVariant = "display" | "hero" | "figureLarge" | "figure" | "heading" | "button";
+
 type FigureProps = {
   value: string | number;
   unit?: string;
-  variant?: "display" | "hero" | "figureLarge" | "figure" | "heading" | "button";
+  variant?: FigureVariant;
   color?: ContentColor;
 };
 
@@ -18,11 +21,7 @@ export function Figure({ value, unit, variant = "figure", color }: FigureProps):
   return (
     <Text variant={variant} color={color}>
       {value}
-      {unit ? (
-        <Text variant={variant} color={color} style={{ fontSize, letterSpacing: 0 }}>
-          {unit}
-        </Text>
-      ) : null}
+      {unit ? <NativeText style={{ fontSize, letterSpacing: 0 }}>{unit}</NativeText> : null}
     </Text>
   );
 }

@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import Animated from "react-native-reanimated";
-import { useStyleTransition } from "@/design-system/theme";
+import { AnimatedView, useReducedMotion } from "@/design-system/motion";
+import { TRANSITIONS } from "@/design-system/tokens";
 
 type LevelFillProps = { fraction: number; color: string; edgeColor?: string };
 
 /** Fills `fraction` (0 to 1) of its parent from the left. */
 export function LevelFill({ fraction, color, edgeColor }: LevelFillProps): ReactElement {
-  const transition = useStyleTransition("fill");
+  const transition = useReducedMotion() ? undefined : TRANSITIONS.fill;
   const percent = convertToPercent(fraction);
   const hasEdge = edgeColor !== undefined && percent > 0 && percent < 100;
   return (
-    <Animated.View
+    <AnimatedView
       style={[
         styles.fill,
         { width: `${percent}%`, backgroundColor: color },

@@ -15,7 +15,8 @@ export function Spinner({ label, size = "small", color = "text" }: SpinnerProps)
   return (
     <ActivityIndicator
       accessible={label !== undefined}
-      aria-label={label}
+      // The native indicator is not a View, so it does not translate `aria-label`.
+      accessibilityLabel={label}
       aria-hidden={label === undefined}
       size={size}
       color={useContentColor(color)}

@@ -51,7 +51,7 @@ export function Surface({
         <LevelFill
           fraction={level.fraction}
           color={palette.fill[level.tone]}
-          edgeColor={level.hasEdge ? palette.edge[level.tone] : undefined}
+          edgeColor={level.hasEdge ? palette.divider : undefined}
         />
       )}
       {children}

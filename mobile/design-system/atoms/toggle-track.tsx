@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import Animated from "react-native-reanimated";
 import { Icon } from "@/design-system/atoms/icon";
 import { Spinner } from "@/design-system/atoms/spinner";
-import { usePalette, useStyleTransition } from "@/design-system/theme";
-import { RADII } from "@/design-system/tokens";
+import { AnimatedView, useReducedMotion } from "@/design-system/motion";
+import { usePalette } from "@/design-system/theme";
+import { RADII, TRANSITIONS } from "@/design-system/tokens";
 
 const DIMENSIONS = {
   regular: { width: 52, thumbSize: 26, padding: 3 },
@@ -26,7 +26,7 @@ export function ToggleTrack({
   thumbContent = value && <Icon name="check" size={16} />,
 }: ToggleTrackProps): ReactElement {
   const palette = usePalette();
-  const transition = useStyleTransition("thumb");
+  const transition = useReducedMotion() ? undefined : TRANSITIONS.thumb;
   const { width, thumbSize, padding } = DIMENSIONS[size];
   const thumbStyle = {
     width: thumbSize,
@@ -42,9 +42,9 @@ export function ToggleTrack({
         { width, padding, backgroundColor: value ? palette.text : palette.border },
       ]}
     >
-      <Animated.View style={[styles.thumb, thumbStyle, transition]}>
+      <AnimatedView style={[styles.thumb, thumbStyle, transition]}>
         {busy ? <Spinner /> : thumbContent}
-      </Animated.View>
+      </AnimatedView>
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { type ReactElement, useImperativeHandle, useRef } from "react";
 import { type KeyboardTypeOptions, Platform, type TextInput } from "react-native";
 import { applyCodeMask } from "@/design-system/molecules/code-mask";
 import { TextField, type TextFieldProps } from "@/design-system/molecules/text-field";
-import { useCompositionText } from "@/design-system/molecules/use-composition-text";
+import { useMaskedEditing } from "@/design-system/molecules/use-masked-editing";
 import { CODE_INPUT_TEXT_STYLE, MAX_FONT_SCALES } from "@/design-system/typography";
 
 type CodeFieldProps = Omit<TextFieldProps, "value" | "onChangeText" | "maxLength"> & {
@@ -29,18 +29,22 @@ export function CodeField({
   ...fieldProps
 }: CodeFieldProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
-  const [compositionText, updateCompositionText] = useCompositionText(inputRef);
+  const { compositionText, trackEdit } = useMaskedEditing(inputRef, formatCode);
   useImperativeHandle(ref, () => inputRef.current as TextInput, []);
 
+  function formatCode(text: string): string {
+    return applyCodeMask(normalize(text), pattern).masked;
+  }
+
   function handleChangeText(text: string): void {
-    updateCompositionText?.(text);
+    trackEdit?.(text);
     onChangeText(applyCodeMask(normalize(text), pattern).unmasked);
   }
 
   return (
     <TextField
       ref={inputRef}
-      value={compositionText ?? applyCodeMask(normalize(value), pattern).masked}
+      value={compositionText ?? formatCode(value)}
       onChangeText={handleChangeText}
       keyboardType={pattern.includes("X") ? ASCII_KEYBOARD : "number-pad"}
       autoCapitalize="characters"

@@ -8,8 +8,8 @@ import {
   useWindowDimensions,
   View,
 } from "react-native";
-import { KeyboardStickyView, useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { KeyboardStickyView, useKeyboardHeight } from "@/design-system/keyboard";
 import { layout } from "@/design-system/layout";
 import { usePalette } from "@/design-system/theme";
 import { SPACING } from "@/design-system/tokens";
@@ -80,7 +80,7 @@ export function useBodyScrollProps({
 function Footer({ onFooterHeightChange, children }: FooterProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_FOOTER_HEIGHT_RATIO;
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>

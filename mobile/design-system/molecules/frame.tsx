@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useState } from "react";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import { KeyboardAwareScrollView } from "@/design-system/keyboard";
 import { layout } from "@/design-system/layout";
 import {
   FrameLayout,

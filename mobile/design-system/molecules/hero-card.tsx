@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
   Figure,
+  type FigureVariant,
   type IconName,
   IconText,
   Surface,
@@ -34,6 +35,8 @@ export function HeroCard({
 }: HeroCardProps): ReactElement {
   const palette = usePalette();
   const { tone = "quiet", level } = surfaceProps;
+  const { width, fontScale } = useWindowDimensions();
+  const valueVariant = trailing ? getSharedLineVariant(width / fontScale) : "hero";
   const labelProps = {
     variant: "label",
     color: getToneContentColor(tone),
@@ -51,13 +54,19 @@ export function HeroCard({
           ) : (
             <Text {...labelProps}>{label}</Text>
           )}
-          <Figure variant={level ? "display" : "hero"} value={value} unit={unit} />
+          <Figure variant={level ? "display" : valueVariant} value={value} unit={unit} />
         </View>
         {trailing}
       </View>
       {children}
     </Surface>
   );
+}
+
+/** Shrinks the value on narrow phones, so that a longer word does not displace the control. */
+function getSharedLineVariant(scaledWidth: number): FigureVariant {
+  if (scaledWidth >= 384) return "hero";
+  return scaledWidth >= 350 ? "figureLarge" : "figure";
 }
 
 const styles = StyleSheet.create({

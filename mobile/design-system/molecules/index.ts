@@ -7,6 +7,7 @@ export * from "@/design-system/molecules/date-field";
 export * from "@/design-system/molecules/empty-state";
 export * from "@/design-system/molecules/frame";
 export * from "@/design-system/molecules/header";
+export * from "@/design-system/molecules/heat-grid";
 export * from "@/design-system/molecules/hero-card";
 export * from "@/design-system/molecules/list-frame";
 export * from "@/design-system/molecules/list-row";

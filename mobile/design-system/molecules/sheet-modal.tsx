@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { Modal, StyleSheet, View, type ViewStyle } from "react-native";
-import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { useReducedMotion } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton, Text } from "@/design-system/atoms";
+import { KeyboardAvoidingView } from "@/design-system/keyboard";
 import { layout } from "@/design-system/layout";
+import { useReducedMotion } from "@/design-system/motion";
 import { BackgroundContext, useThemedStyles } from "@/design-system/theme";
 import { type Palette, RADII, SIZES, SPACING } from "@/design-system/tokens";
 
@@ -50,7 +50,6 @@ export function SheetModal({
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.hero }]}
-        pointerEvents="box-none"
       >
         <View
           onAccessibilityEscape={onClose}
@@ -76,7 +75,12 @@ function createStyles(
 ): Record<"scrim" | "container" | "panel" | "header", ViewStyle> {
   return StyleSheet.create({
     scrim: { backgroundColor: palette.scrim },
-    container: { flex: 1, alignItems: "center", justifyContent: "flex-end" },
+    container: {
+      flex: 1,
+      alignItems: "center",
+      justifyContent: "flex-end",
+      pointerEvents: "box-none",
+    },
     panel: {
       flexShrink: 1,
       width: "100%",

@@ -60,8 +60,9 @@ export function SteppedSlider({
           tone={tone}
         />
         <Slider
-          // The native slider is not a View, so it does not translate `aria-label`.
+          // The native slider is not a View, so it does not translate ARIA props.
           accessibilityLabel={label}
+          accessibilityValue={{ text: valueText }}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={displayedValue}

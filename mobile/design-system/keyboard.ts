@@ -1,0 +1,12 @@
+import { useKeyboardState } from "react-native-keyboard-controller";
+
+export {
+  KeyboardAvoidingView,
+  KeyboardAwareScrollView,
+  KeyboardProvider,
+  KeyboardStickyView,
+} from "react-native-keyboard-controller";
+
+export function useKeyboardHeight(): number {
+  return useKeyboardState((state) => (state.isVisible ? state.height : 0));
+}
