@@ -1,0 +1,36 @@
+import type { PushPayload } from "@sillwatch/contract";
+import type { Notice } from "../home/decision";
+import type { EventRecord } from "../home/state";
+
+/** A stored event, or a test alert, which has only the required fields. */
+export type NoticeEvent = Pick<
+  EventRecord,
+  "id" | "homeId" | "occurredAt" | "receivedAt" | "incidentId" | "details"
+> &
+  Partial<Pick<EventRecord, "sensorName" | "userName">> & { type: PushPayload["type"] };
+
+export type QueuedNotice = Pick<Notice, "homeName" | "timezone"> & {
+  event: NoticeEvent;
+  /** Restricts the notice to these members. Without it, every member is a recipient. */
+  userIds?: string[];
+};
+
+const URGENT_WARNING_PATTERN = /^(severe|extreme)$/i;
+
+/** Returns the id under which deliveries are recorded. The alarms of one incident share it. */
+export function getAlertId(event: Pick<NoticeEvent, "id" | "incidentId">): string {
+  return event.incidentId ?? event.id;
+}
+
+export function isAlarmOrInactivity(event: Pick<NoticeEvent, "type" | "incidentId">): boolean {
+  return event.incidentId !== null || event.type === "inactivity";
+}
+
+/** A test alert is urgent, so that it sounds on the phone as an alarm would. */
+export function isUrgent(event: NoticeEvent): boolean {
+  return (
+    isAlarmOrInactivity(event) ||
+    event.type === "test" ||
+    URGENT_WARNING_PATTERN.test(event.details.warningSeverity ?? "")
+  );
+}

@@ -1,0 +1,25 @@
+import { sql } from "kysely";
+import type { Database } from "../postgres/database";
+import { ADD_JOB_SQL, type JobSpec } from "./job-spec";
+
+export async function queueJob(database: Database, job: JobSpec): Promise<void> {
+  await sql`select count(${sql.raw(ADD_JOB_SQL)})
+    from (select ${JSON.stringify(job)}::json as job) as spec`.execute(database);
+}
+
+export async function removeJob(database: Database, key: string): Promise<void> {
+  await sql`select from graphile_worker.remove_job(${key})`.execute(database);
+}
+
+/** Returns the time since the oldest job of `tasks` was first queued, or 0 if there is none. */
+export async function readOldestJobAgeSeconds(
+  database: Database,
+  tasks: string[],
+): Promise<number> {
+  const { rows } = await sql<{ ageSeconds: number | null }>`
+    select (extract(epoch from now()) - min(
+      coalesce(split_part(key, ':', 1)::numeric / 1000, extract(epoch from created_at))
+    ))::float8 as age_seconds
+    from graphile_worker.jobs where task_identifier = any(${tasks})`.execute(database);
+  return rows[0]?.ageSeconds ?? 0;
+}
