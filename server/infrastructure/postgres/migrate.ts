@@ -7,6 +7,7 @@ import { HOMES_MIGRATION } from "./migrations/002-homes";
 import { EVENTS_MIGRATION } from "./migrations/003-events";
 import { DELIVERY_MIGRATION } from "./migrations/004-delivery";
 import { WEATHER_MIGRATION } from "./migrations/005-weather";
+import { INVITES_MIGRATION } from "./migrations/006-invites";
 import { createPool } from "./pool";
 
 /** A released migration never changes; a schema change appends one. */
@@ -16,6 +17,7 @@ const MIGRATIONS: Record<string, Migration> = {
   "003-events": createMigration(EVENTS_MIGRATION),
   "004-delivery": createMigration(DELIVERY_MIGRATION),
   "005-weather": createMigration(WEATHER_MIGRATION),
+  "006-invites": createMigration(INVITES_MIGRATION),
 };
 
 /** Migrates our schema and the job queue's. Concurrent processes take turns. */

@@ -1,16 +1,25 @@
-import type { Language } from "@sillwatch/contract";
+import type { Generated } from "kysely";
+import type {
+  InviteRecord,
+  MailedCodeRecord,
+  SessionRecord,
+  UserRecord,
+} from "../../../domain/accounts/records";
 import type { EpochMs } from "../../../domain/time";
 
 export type AccountTables = {
-  users: {
-    id: string;
-    email: string;
-    displayName: string;
-    passwordHash: string | null;
-    emailVerifiedAt: EpochMs | null;
-    language: Language;
-    createdAt: EpochMs;
+  users: UserRecord;
+  sessions: SessionRecord;
+  pushTokens: {
+    token: string;
+    userId: string;
+    sessionId: string;
+    platform: string;
+    /** Increases with each registration, so that a session's oldest token can be evicted. */
+    registrationNumber: Generated<number>;
   };
-  sessions: { id: string; tokenHash: string; userId: string; lastUsedAt: EpochMs };
-  pushTokens: { token: string; userId: string; sessionId: string; platform: string };
+  mailedCodes: MailedCodeRecord & { id: Generated<number> };
+  /** One row for each counted action. It counts toward the limit of `key` until `expiresAt`. */
+  rateLimitHits: { id: Generated<number>; key: string; expiresAt: EpochMs };
+  invites: InviteRecord;
 };

@@ -1,0 +1,72 @@
+import { sql } from "kysely";
+import type { SessionRecord } from "../../../domain/accounts/records";
+import type { EpochMs } from "../../../domain/time";
+import type { Database } from "../database";
+
+export async function insertSession(transaction: Database, session: SessionRecord): Promise<void> {
+  await transaction.insertInto("sessions").values(session).execute();
+}
+
+export function findSession(
+  database: Database,
+  sessionId: string,
+): Promise<SessionRecord | undefined> {
+  return database.selectFrom("sessions").selectAll().where("id", "=", sessionId).executeTakeFirst();
+}
+
+export function findSessionUser(
+  database: Database,
+  tokenHash: string,
+): Promise<
+  { sessionId: string; userId: string; displayName: string; lastUsedAt: EpochMs } | undefined
+> {
+  return database
+    .selectFrom("sessions")
+    .innerJoin("users", "users.id", "sessions.userId")
+    .select(["sessions.id as sessionId", "userId", "displayName", "lastUsedAt"])
+    .where("tokenHash", "=", tokenHash)
+    .executeTakeFirst();
+}
+
+export async function updateLastUsedAt(
+  database: Database,
+  sessionId: string,
+  lastUsedAt: EpochMs,
+): Promise<void> {
+  await database.updateTable("sessions").set({ lastUsedAt }).where("id", "=", sessionId).execute();
+}
+
+export async function listSessionIds(database: Database, userId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom("sessions")
+    .select("id")
+    .where("userId", "=", userId)
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** Locks up to `limit` sessions last used at or before `cutoff`, skipping locked ones. */
+export async function lockIdleSessionIds(
+  transaction: Database,
+  cutoff: EpochMs,
+  limit: number,
+): Promise<string[]> {
+  const rows = await transaction
+    .selectFrom("sessions")
+    .select("id")
+    .where("lastUsedAt", "<=", cutoff)
+    .orderBy("lastUsedAt")
+    .limit(limit)
+    .forUpdate()
+    .skipLocked()
+    .execute();
+  return rows.map(({ id }) => id);
+}
+
+/** The sessions' push tokens are deleted by cascade. */
+export async function deleteSessions(transaction: Database, sessionIds: string[]): Promise<void> {
+  await transaction
+    .deleteFrom("sessions")
+    .where("id", "=", sql<string>`any(${sessionIds})`)
+    .execute();
+}
