@@ -1,4 +1,4 @@
-import { MINUTE_MS } from "@sillwatch/contract";
+import { MINUTE_MS, SECOND_MS } from "@sillwatch/contract";
 import { LRUCache } from "lru-cache";
 import type { Clock } from "../domain/ports/Clock";
 import { type RefusalCode, RefusalError } from "../domain/RefusalError";
@@ -6,6 +6,15 @@ import type { EpochMs } from "../domain/time";
 
 /** A key near its limit is recently used, so eviction only forgets quiet keys. */
 const MAX_TRACKED_KEY_COUNT = 10_000;
+
+export class CallLimitError extends RefusalError {
+  constructor(
+    code: RefusalCode,
+    readonly retryAfterSeconds: number,
+  ) {
+    super(code);
+  }
+}
 
 /** Counts calls a minute for each key, in this process. */
 export class CallLimiter {
@@ -19,7 +28,7 @@ export class CallLimiter {
     private readonly refusalCode: RefusalCode,
   ) {}
 
-  /** Throws a RefusalError when `key` is past its limit. */
+  /** Throws a CallLimitError when `key` is past its limit. */
   countCall(key: string): void {
     const now = this.clock.now();
     const window = this.#windows.get(key);
@@ -28,6 +37,8 @@ export class CallLimiter {
       return;
     }
     window.callCount += 1;
-    if (window.callCount > this.callsPerMinute) throw new RefusalError(this.refusalCode);
+    if (window.callCount > this.callsPerMinute) {
+      throw new CallLimitError(this.refusalCode, Math.ceil((window.endsAt - now) / SECOND_MS));
+    }
   }
 }

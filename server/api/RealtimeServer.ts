@@ -94,9 +94,9 @@ export class RealtimeServer implements BroadcastSubscriber {
   }
 
   async #authenticateSocket(socket: AppSocket): Promise<void> {
-    const { auth, headers, address } = socket.handshake;
+    const { auth, headers } = socket.handshake;
     const token = typeof auth.token === "string" ? auth.token : getBearerToken(headers);
-    const user = await this.authenticator.authenticateCall(token, address);
+    const user = await this.authenticator.authenticateCall(token, socket.request);
     socket.data = { ...user, revocationCount: 0 };
   }
 

@@ -5,14 +5,18 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } 
 import { RefusalError } from "../domain/RefusalError";
 import type { ServiceContext } from "../services/context";
 import type { Authenticator } from "./Authenticator";
+import { registerConnectionDraining } from "./connection-draining";
 import { sendRefusal } from "./error-handler";
 import { type GatewayLink, registerGatewayLink } from "./gateway-link";
+import { registerLoadSampling } from "./load-shedding";
+import { type Monitoring, registerMonitoringRoutes } from "./monitoring-routes";
 import { registerAppRoutes } from "./register-routes";
 import type { AccessRule } from "./route";
+import { serveWebApp } from "./web-app";
 
 declare module "fastify" {
   interface FastifyContextConfig {
-    access?: AccessRule | "gateway";
+    access?: AccessRule | "gateway" | "operator";
   }
 }
 
@@ -20,19 +24,30 @@ type AppOptions = {
   context: ServiceContext;
   authenticator: Authenticator;
   gatewayLink: GatewayLink;
-  trustProxy: boolean | string;
+  monitoring: Monitoring;
+  webAppDirectory: string;
+};
+
+/** Bounds a client that sends or reads slowly. `connectionTimeout` outlasts a held poll. */
+const CLIENT_TIMEOUTS = {
+  requestTimeout: 30_000,
+  connectionTimeout: 90_000,
+  http: { headersTimeout: 15_000, connectionsCheckingInterval: 5_000 },
 };
 
 export function createApp(options: AppOptions): FastifyInstance {
-  const { context, authenticator, gatewayLink, trustProxy } = options;
+  const { context, authenticator, gatewayLink, monitoring, webAppDirectory } = options;
   const app = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     // Mailed links carry codes in their query strings.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.bodyBytes,
-    trustProxy,
     frameworkErrors: sendRefusal,
+    // A request that reaches an open connection during shutdown is still served.
+    return503OnClosing: false,
+    ...CLIENT_TIMEOUTS,
   });
+  registerConnectionDraining(app);
 
   app.addHook("onRoute", ({ method, url, config }) => {
     if (!config?.access && method !== "OPTIONS")
@@ -57,10 +72,13 @@ export function createApp(options: AppOptions): FastifyInstance {
     await scope.register(helmet);
     await scope.register(cors, {
       methods: ["GET", "POST", "PATCH", "DELETE"],
-      exposedHeaders: [NEXT_CURSOR_HEADER, "content-disposition"],
+      exposedHeaders: [NEXT_CURSOR_HEADER, "content-disposition", "retry-after"],
       maxAge: 7_200,
     });
+    await registerLoadSampling(scope);
+    registerMonitoringRoutes(scope, monitoring);
     registerAppRoutes(scope, context, authenticator);
   });
+  app.register(serveWebApp, { directory: webAppDirectory });
   return app;
 }

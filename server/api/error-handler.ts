@@ -1,4 +1,4 @@
-import { getValidationMessage, type Refusal } from "@sillwatch/contract";
+import { getValidationMessage, LIMITS, type Refusal } from "@sillwatch/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
 import {
   InvalidInputError,
@@ -9,7 +9,18 @@ import {
 } from "../domain/RefusalError";
 import { getRefusalMessage } from "../i18n/refusals";
 import { isDatabaseUnavailable, isForeignKeyViolation } from "../infrastructure/postgres/errors";
+import { CallLimitError } from "./CallLimiter";
 import { getRequestLanguage } from "./request-headers";
+
+/** For a limit, the length of its window, after which a retry is certain to be accepted. */
+const RETRY_AFTER_SECONDS: Partial<Record<RefusalCode, number>> = {
+  databaseUnavailable: 1,
+  overloaded: 2,
+  tooManyAttempts: LIMITS.failedAttemptWindowMinutes * 60,
+  tooManyMailedCodes: 3_600,
+  tooManyInvites: 86_400,
+};
+const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
 /** Answers every error as a Refusal in the caller's language. */
 export function sendRefusal(error: Error, request: FastifyRequest, reply: FastifyReply): void {
@@ -29,10 +40,21 @@ export function sendRefusal(error: Error, request: FastifyRequest, reply: Fastif
   const code = error instanceof RefusalError ? error.code : classifyError(error);
   const field = error instanceof RefusalError ? error.field : undefined;
   if (code === "internalError") {
-    request.log.error({ err: error, route: request.routeOptions.url }, "Request failed");
+    // The route's pattern, because the request's own URL can hold a mailed code.
+    request.log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`);
+  } else if (isDatabaseUnavailable(error)) {
+    request.log.warn({ err: error }, "Request refused because the database is unavailable");
   }
+
+  const status = REFUSAL_STATUSES[code];
+  if (status === 429 || status === 503) reply.header("retry-after", getRetryAfter(error, code));
   const refusal: Refusal = { code, message: getRefusalMessage(code, language), field };
-  reply.status(REFUSAL_STATUSES[code]).send(refusal);
+  reply.status(status).send(refusal);
+}
+
+function getRetryAfter(error: Error, code: RefusalCode): number {
+  if (error instanceof CallLimitError) return error.retryAfterSeconds;
+  return RETRY_AFTER_SECONDS[code] ?? DEFAULT_RETRY_AFTER_SECONDS;
 }
 
 function classifyError(error: Error): RefusalCode {

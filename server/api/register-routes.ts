@@ -5,6 +5,7 @@ import { InvalidInputError, RefusalError } from "../domain/RefusalError";
 import { authorizeCaller, type HomeResource } from "../services/access";
 import type { ServiceContext } from "../services/context";
 import type { Authenticator } from "./Authenticator";
+import { createSheddingHooks } from "./load-shedding";
 import { getBearerToken, getRequestLanguage } from "./request-headers";
 import type { Route } from "./route";
 import { APP_ROUTES } from "./routes";
@@ -28,10 +29,10 @@ export function registerAppRoutes(
   ): Promise<Parameters<Route["handle"]>[1]> {
     const language = getRequestLanguage(request.headers);
     if (access === "public") {
-      authenticator.countAnonymousCall(request.ip);
+      authenticator.countAnonymousCall(request.raw);
       return { language };
     }
-    const user = await authenticator.authenticateCall(getBearerToken(request.headers), request.ip);
+    const user = await authenticator.authenticateCall(getBearerToken(request.headers), request.raw);
     const caller = { ...user, language };
     if (access === "user") return caller;
     return authorizeCaller(context, caller, getHomeResource(request), access);
@@ -43,6 +44,7 @@ export function registerAppRoutes(
       method,
       url,
       config: { access: route.access },
+      onRequest: createSheddingHooks(route.key, context.pool),
       async handler(request: AppRequest, reply) {
         const caller = await identifyCaller(route, request);
         const result = await route.handle(context, caller, parseRequest(route, request), reply);

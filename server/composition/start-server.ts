@@ -1,25 +1,23 @@
-import { pino } from "pino";
+import type { Logger } from "pino";
 import { Registry } from "prom-client";
-import { Authenticator } from "../api/Authenticator";
-import { createApp } from "../api/create-app";
-import { RealtimeServer } from "../api/RealtimeServer";
 import type { AdapterFactory } from "../domain/ports/Adapters";
 import type { Clock } from "../domain/ports/Clock";
-import { BroadcastListener } from "../infrastructure/postgres/broadcast-channel";
+import { createLogger } from "../infrastructure/logger";
 import { createDatabase } from "../infrastructure/postgres/database";
-import { migrateDatabase } from "../infrastructure/postgres/migrate";
-import { createPool, REQUEST_TIMEOUTS } from "../infrastructure/postgres/pool";
+import { createRequestPool } from "../infrastructure/postgres/pool";
 import { ACCOUNT_EXPIRY_TASK } from "../services/accounts/expiry";
 import type { ServiceContext } from "../services/context";
-import { CommandPoller } from "../services/gateway-link/CommandPoller";
-import { MessageReceiver } from "../services/gateway-link/MessageReceiver";
 import { RETENTION_TASK } from "../services/history/retention";
 import { SUPERVISION_TASK } from "../services/homes/supervision";
+import { registerServerMetrics } from "../services/metrics";
 import { SweepLoop } from "../services/SweepLoop";
 import { WEATHER_REFRESH_TASK } from "../services/weather/refresh";
 import { watchWeatherSource } from "../services/weather/watch-source";
 import { createAdapterHost } from "./adapter-host";
-import { type Environment, parseSettings } from "./settings";
+import { CleanupStack } from "./CleanupStack";
+import { prepareDatabase } from "./prepare-database";
+import { type Environment, parseSettings, type Settings } from "./settings";
+import { startApi } from "./start-api";
 import { startDelivery } from "./start-delivery";
 
 export type ServerOptions = { env: Environment; adapters?: AdapterFactory; clock?: Clock };
@@ -28,64 +26,64 @@ export type RunningServer = {
   url: string;
   /** Resolves once all that is due at the clock's time is committed. */
   sweep(): Promise<void>;
+  /** Answers the requests in progress, then releases everything. It is safe to call again. */
   close(): Promise<void>;
 };
 
 const SWEEP_TASKS = [SUPERVISION_TASK, WEATHER_REFRESH_TASK, RETENTION_TASK, ACCOUNT_EXPIRY_TASK];
 const APP_POOL_SIZE = 6;
 
-/** One connection for each of the gateway link's three batchers, which app calls cannot use up. */
-const GATEWAY_POOL_SIZE = 3;
-
+/** A failed start releases what it had opened. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
-  const { env, adapters = () => ({}), clock = Date } = options;
-  const settings = parseSettings(env);
-  const { databaseUrl, publicUrl, trustProxy } = settings;
-  const log = pino({ level: settings.logLevel });
-  await migrateDatabase(databaseUrl);
+  const settings = parseSettings(options.env);
+  const log = createLogger(settings.logLevel);
+  const cleanups = new CleanupStack((error) => log.error({ err: error }, "A shutdown step failed"));
+  try {
+    const context = await openContext(options, settings, log, cleanups);
+    const delivery = await startDelivery(context, settings);
+    cleanups.add(() => delivery.close());
 
-  const poolConfig = { ...REQUEST_TIMEOUTS, pipeline: true };
-  const pool = createPool(databaseUrl, { ...poolConfig, max: APP_POOL_SIZE });
-  const gatewayPool = createPool(databaseUrl, { ...poolConfig, max: GATEWAY_POOL_SIZE });
+    const sweepLoops = SWEEP_TASKS.map((task) => new SweepLoop(context, task));
+    cleanups.add(() => Promise.all(sweepLoops.map((loop) => loop.close())));
+    cleanups.add(watchWeatherSource(context));
+
+    const { url, isDatabaseConnected } = await startApi(context, settings, cleanups);
+    if (settings.metricsToken) registerServerMetrics(context, sweepLoops, isDatabaseConnected);
+    // A sweep records that the service is up, so none runs before gateways can reach it.
+    for (const loop of sweepLoops) loop.start();
+
+    return {
+      url,
+      async sweep() {
+        await Promise.all(sweepLoops.map((loop) => loop.sweep()));
+      },
+      close: () => cleanups.close(),
+    };
+  } catch (error) {
+    await cleanups.close();
+    throw error;
+  }
+}
+
+async function openContext(
+  { adapters: createAdapters, clock = Date }: ServerOptions,
+  { databaseUrl, publicUrl }: Settings,
+  log: Logger,
+  cleanups: CleanupStack,
+): Promise<ServiceContext> {
+  await prepareDatabase(databaseUrl);
+  const pool = createRequestPool(databaseUrl, APP_POOL_SIZE);
+  cleanups.add(() => pool.end());
   const database = createDatabase(pool);
-  const context: ServiceContext = {
-    database,
-    pool,
-    clock,
-    log,
-    publicUrl,
-    metrics: new Registry(),
-    adapters: await adapters(createAdapterHost(database)),
-  };
 
-  const poller = new CommandPoller(gatewayPool, clock);
-  const gatewayLink = { receiver: new MessageReceiver(gatewayPool, clock), poller };
-  const authenticator = new Authenticator(context);
-  const app = createApp({ context, authenticator, gatewayLink, trustProxy });
-  const realtime = new RealtimeServer(app.server, context, authenticator);
-  const listener = new BroadcastListener(databaseUrl, [poller, realtime], log);
-  app.addHook("preClose", async () => {
-    poller.close();
-    realtime.close();
-  });
-
-  await listener.connect();
-  const delivery = await startDelivery(context, settings);
-  const url = await app.listen({ host: settings.host, port: settings.port });
-  const stopWatchingWeather = watchWeatherSource(context);
-  const sweepLoops = SWEEP_TASKS.map((task) => new SweepLoop(context, task));
-  for (const loop of sweepLoops) loop.start();
-
-  return {
-    url,
-    async sweep() {
-      await Promise.all(sweepLoops.map((loop) => loop.sweep()));
-    },
-    async close() {
-      stopWatchingWeather();
-      await Promise.all([app.close(), ...sweepLoops.map((loop) => loop.close())]);
-      await Promise.all([delivery.close(), listener.close()]);
-      await Promise.all([pool.end(), gatewayPool.end()]);
-    },
-  };
+  const adapters = (await createAdapters?.(createAdapterHost(database))) ?? {};
+  if (!adapters.push) {
+    log.warn("No push sender: alerts go out by mail only. Provide one through ADAPTERS_MODULE");
+  }
+  if (!adapters.weather) {
+    log.warn(
+      "No weather source: forecasts and warnings are off. Provide one through ADAPTERS_MODULE",
+    );
+  }
+  return { database, pool, clock, log, publicUrl, metrics: new Registry(), adapters };
 }

@@ -12,17 +12,23 @@ export type SweepTask = {
 export class SweepLoop {
   readonly #abortController = new AbortController();
   #lastRun: Promise<unknown> = Promise.resolve();
+  #lastFinishedAt = performance.now();
   #timer: NodeJS.Timeout | undefined;
 
   constructor(
     private readonly context: ServiceContext,
-    private readonly task: SweepTask,
+    readonly task: SweepTask,
   ) {}
+
+  /** The real time since a run last ended with nothing due. */
+  get lagMs(): number {
+    return performance.now() - this.#lastFinishedAt;
+  }
 
   start(): void {
     const { name, intervalMs } = this.task;
     this.sweep()
-      .catch((error: unknown) => this.context.log.warn({ err: error, task: name }, "Sweep failed"))
+      .catch((error: unknown) => this.context.log.warn({ err: error }, `Sweep ${name} failed`))
       .finally(() => {
         if (this.#abortController.signal.aborted) return;
         this.#timer = setTimeout(() => this.start(), intervalMs);
@@ -46,5 +52,6 @@ export class SweepLoop {
     const { signal } = this.#abortController;
     let hasMore = true;
     while (hasMore && !signal.aborted) hasMore = await this.task.runBatch(this.context, signal);
+    this.#lastFinishedAt = performance.now();
   }
 }

@@ -4,11 +4,13 @@ import pg from "pg";
 import type { Logger } from "pino";
 import type { Broadcast } from "../../domain/broadcast";
 import type { Database } from "./database";
-import { getClientConfig } from "./pool";
+import { isQueryTimeout } from "./errors";
+import { destroyPooledConnections, getClientConfig } from "./pool";
 
 const CHANNEL = "sillwatch";
 const RECONNECT_DELAY_MS = 250;
-const PING_INTERVAL_MS = 5_000;
+const PING_INTERVAL_MS = 1_000;
+const PING_TIMEOUT_MS = 4_000;
 
 /** One NOTIFY for each element of the JSON array `$1`. Each must stay under 8,000 bytes. */
 export const PUBLISH_SQL = `
@@ -44,9 +46,9 @@ export class BroadcastListener {
   }
 
   async connect(): Promise<void> {
-    const config = { ...getClientConfig(this.databaseUrl), query_timeout: PING_INTERVAL_MS };
+    const config = { ...getClientConfig(this.databaseUrl), query_timeout: PING_TIMEOUT_MS };
     const client = new pg.Client(config);
-    client.on("error", (error) => this.log.warn({ err: error }, "LISTEN connection failed"));
+    client.on("error", (error) => this.log.warn({ err: error }, "Database connection lost"));
     // Held back until missed removals are applied, so that a removed member receives nothing.
     const heldPayloads: string[] = [];
     client.on("notification", ({ payload = "" }) => {
@@ -60,18 +62,21 @@ export class BroadcastListener {
       // Fails if the connection broke meanwhile, before there was an `end` handler.
       await client.query("select 1");
     } catch (error) {
-      await client.end();
+      client.connection.stream.destroy();
       throw error;
     }
     if (this.#isClosed) return client.end();
 
     this.#client = client;
     for (const payload of heldPayloads.splice(0)) this.#dispatch(payload);
-    const pingTimer = setInterval(() => {
-      client.query("select 1").catch(() => client.end());
+    const pingTimer = setTimeout(() => {
+      client.query("select 1").then(
+        () => pingTimer.refresh(),
+        (error: unknown) => this.#handlePingFailure(client, error),
+      );
     }, PING_INTERVAL_MS);
     client.once("end", () => {
-      clearInterval(pingTimer);
+      clearTimeout(pingTimer);
       this.#client = null;
       void this.#reconnect();
     });
@@ -82,10 +87,16 @@ export class BroadcastListener {
     await this.#client?.end();
   }
 
+  #handlePingFailure(client: pg.Client, error: unknown): void {
+    if (isQueryTimeout(error)) destroyPooledConnections(this.databaseUrl);
+    client.connection.stream.destroy();
+  }
+
   async #reconnect(): Promise<void> {
     while (!this.#isClosed && !this.isConnected) {
       await this.connect().catch(() => delay(RECONNECT_DELAY_MS));
     }
+    if (this.isConnected) this.log.info("Database connection restored");
   }
 
   #dispatch(payload: string): void {

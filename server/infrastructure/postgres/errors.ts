@@ -29,6 +29,10 @@ export function isConnectionFailure(error: unknown): boolean {
   );
 }
 
+export function isQueryTimeout(error: unknown): boolean {
+  return error instanceof Error && error.message === "Query read timeout";
+}
+
 export function isUniqueViolation(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === "23505";
 }

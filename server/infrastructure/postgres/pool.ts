@@ -15,6 +15,9 @@ const CONNECT_TIMEOUT_MS = 5_000;
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 
+/** Every open pooled connection of this process, with its database's URL. */
+const openClients = new Map<pg.PoolClient, string>();
+
 export function getClientConfig(databaseUrl: string): pg.ClientConfig {
   // pg takes its default user from $USER, which service managers leave unset.
   pg.defaults.user ??= getOperatingSystemUser();
@@ -22,6 +25,7 @@ export function getClientConfig(databaseUrl: string): pg.ClientConfig {
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    fallback_application_name: "sillwatch",
     types,
   };
 }
@@ -30,8 +34,23 @@ export function createPool(databaseUrl: string, config: pg.PoolConfig): pg.Pool 
   const pool = new pg.Pool({ ...getClientConfig(databaseUrl), idleTimeoutMillis: 0, ...config });
   // An unhandled `error` event ends the process. The affected query rejects with the same error.
   pool.on("error", ignoreError);
-  pool.on("connect", (client) => client.on("error", ignoreError));
+  pool.on("connect", (client) => {
+    openClients.set(client, databaseUrl);
+    client.on("error", ignoreError).once("end", () => openClients.delete(client));
+  });
   return pool;
+}
+
+/** Creates a pool with bounded waits, in the pipeline mode that home transactions need. */
+export function createRequestPool(databaseUrl: string, size: number): pg.Pool {
+  return createPool(databaseUrl, { ...REQUEST_TIMEOUTS, pipeline: true, max: size });
+}
+
+/** Fails every pooled connection at once. After a failover, each would wait out its own timeout. */
+export function destroyPooledConnections(databaseUrl: string): void {
+  for (const [client, clientUrl] of openClients) {
+    if (clientUrl === databaseUrl) client.connection.stream.destroy();
+  }
 }
 
 function getOperatingSystemUser(): string | undefined {

@@ -1,0 +1,48 @@
+import { Authenticator } from "../api/Authenticator";
+import { createApp } from "../api/create-app";
+import { RealtimeServer } from "../api/RealtimeServer";
+import { BroadcastListener } from "../infrastructure/postgres/broadcast-channel";
+import { createRequestPool } from "../infrastructure/postgres/pool";
+import type { ServiceContext } from "../services/context";
+import { CommandPoller } from "../services/gateway-link/CommandPoller";
+import { MessageReceiver } from "../services/gateway-link/MessageReceiver";
+import type { CleanupStack } from "./CleanupStack";
+import type { Settings } from "./settings";
+
+/** One connection for each of the gateway link's three batchers, which app calls cannot use up. */
+const GATEWAY_POOL_SIZE = 3;
+
+/** Starts the HTTP server with the gateway link, Socket.IO and the broadcasts that feed them. */
+export async function startApi(
+  context: ServiceContext,
+  settings: Settings,
+  cleanups: CleanupStack,
+): Promise<{ url: string; isDatabaseConnected(): boolean }> {
+  const { clock, log, metrics } = context;
+  const { databaseUrl, host, port, trustProxy, metricsToken, webAppDirectory } = settings;
+
+  const gatewayPool = createRequestPool(databaseUrl, GATEWAY_POOL_SIZE);
+  cleanups.add(() => gatewayPool.end());
+  const poller = new CommandPoller(gatewayPool, clock);
+  const gatewayLink = { receiver: new MessageReceiver(gatewayPool, clock), poller };
+
+  const authenticator = new Authenticator(context, trustProxy);
+  const isDatabaseConnected = (): boolean => listener.isConnected;
+  const monitoring = { isDatabaseConnected, metrics, metricsToken };
+  const app = createApp({ context, authenticator, gatewayLink, monitoring, webAppDirectory });
+  const realtime = new RealtimeServer(app.server, context, authenticator);
+  const listener = new BroadcastListener(databaseUrl, [poller, realtime], log);
+  app.addHook("preClose", async () => {
+    poller.close();
+    realtime.close();
+  });
+  cleanups.add(() => listener.close());
+  cleanups.add(() => app.close());
+
+  await listener.connect();
+  await app.ready();
+  const url = await app.listen({ host, port }).catch((cause: unknown) => {
+    throw new Error("The address in HOST and PORT could not be bound", { cause });
+  });
+  return { url, isDatabaseConnected };
+}
