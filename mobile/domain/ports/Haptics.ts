@@ -1,0 +1,5 @@
+export type HapticPattern = "success" | "warning" | "error";
+
+export interface Haptics {
+  play(pattern: HapticPattern): void;
+}

@@ -1,0 +1,50 @@
+import { type Dashboard, type HomeSummary, isSensorGuarding } from "@sillwatch/contract";
+
+/** Only `guarding` may be shown as protected. */
+export type Protection =
+  | "alarm"
+  | "entryDelay"
+  | "noGateway"
+  | "gatewayPairing"
+  | "gatewayOffline"
+  | "commandFailed"
+  | "arming"
+  | "disarming"
+  | "disarmed"
+  | "unguarded"
+  | "guarding";
+
+/** Returns the most urgent fact about `home` at the server time `nowMs`. */
+export function getProtection(home: HomeSummary, nowMs: number): Protection {
+  if (isFuture(home.sirenUntil, nowMs)) return "alarm";
+  if (isFuture(home.entryDelayUntil, nowMs)) return "entryDelay";
+  if (home.gatewayStatus === null) return "noGateway";
+  if (home.gatewayStatus === "pairing") return "gatewayPairing";
+  if (home.gatewayStatus === "offline") return "gatewayOffline";
+  if (home.armError !== null) return "commandFailed";
+  if (home.armPending) return home.armState === "armed" ? "arming" : "disarming";
+  if (home.armState === "disarmed") return "disarmed";
+  return home.guardingSensorCount > 0 ? "guarding" : "unguarded";
+}
+
+export function toHomeSummary({ home, gateway, sensors }: Dashboard): HomeSummary {
+  return {
+    ...home,
+    ...summarizeGateway(gateway),
+    guardingSensorCount: sensors.filter(isSensorGuarding).length,
+  };
+}
+
+export function summarizeGateway(
+  gateway: Dashboard["gateway"],
+): Pick<HomeSummary, "gatewayStatus" | "sirenUntil" | "sirenAlertId"> {
+  return {
+    gatewayStatus: gateway?.status ?? null,
+    sirenUntil: gateway?.sirenActive ? gateway.sirenUntil : null,
+    sirenAlertId: gateway?.sirenActive ? gateway.sirenAlertId : null,
+  };
+}
+
+export function isFuture(time: string | null, nowMs: number): boolean {
+  return time !== null && Date.parse(time) > nowMs;
+}

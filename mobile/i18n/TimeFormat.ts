@@ -1,0 +1,105 @@
+import {
+  DAY_MS,
+  HOUR_MS,
+  type IsoDateTime,
+  type LocalDate,
+  type LocalMonth,
+  MINUTE_MS,
+  SECOND_MS,
+} from "@sillwatch/contract";
+import type { TFunction } from "i18next";
+import type { Moment } from "moment";
+import { moment } from "@/i18n/moment";
+
+/** An ISO 8601 string, or epoch milliseconds. */
+export type Instant = IsoDateTime | number;
+
+type TimeOptions = { seconds?: boolean };
+
+const WEEKDAYS = ["sun", "mon", "tue", "wed", "thu", "fri", "sat"] as const;
+const JUST_NOW_BELOW_MS = 5 * SECOND_MS;
+
+/** Formats times in a home's zone, and labels them when the device's clock reads differently. */
+export class TimeFormat {
+  private readonly t: TFunction;
+  private readonly deviceTimezone: string;
+  readonly timezone: string;
+
+  constructor(t: TFunction, timezone: string, deviceTimezone: string) {
+    this.t = t;
+    this.timezone = timezone;
+    this.deviceTimezone = deviceTimezone;
+  }
+
+  toLocalDate(instant: Instant): LocalDate {
+    return this.toHomeTime(instant).format("YYYY-MM-DD");
+  }
+
+  /** "14:30", or "14:30 JST". */
+  formatTime(instant: Instant, { seconds }: TimeOptions = {}): string {
+    const homeTime = this.toHomeTime(instant);
+    const time = homeTime.format(seconds ? "HH:mm:ss" : "HH:mm");
+    if (homeTime.utcOffset() === moment.tz(instant, this.deviceTimezone).utcOffset()) return time;
+    return `${time} ${homeTime.zoneAbbr().replace(/^[+-]/, "UTC$&")}`;
+  }
+
+  /** "14:30" today, and otherwise "Mar 2, 14:30". */
+  formatDateTime(instant: Instant, nowMs: number, options?: TimeOptions): string {
+    const time = this.formatTime(instant, options);
+    const localDate = this.toLocalDate(instant);
+    if (localDate === this.toLocalDate(nowMs)) return time;
+    return this.t("common.time.dateTime", { date: this.formatDate(localDate, nowMs), time });
+  }
+
+  /** "Mar 2", with the year when it is not the current one. */
+  formatDate(date: LocalDate, nowMs: number): string {
+    const day = moment.utc(date);
+    const isCurrentYear = day.year() === this.toHomeTime(nowMs).year();
+    return day.format(this.t(`common.time.patterns.${isCurrentYear ? "date" : "dateWithYear"}`));
+  }
+
+  /** "Today", "Yesterday" or "Sun, Mar 2". */
+  formatDay(date: LocalDate, nowMs: number): string {
+    const ageInDays = moment.utc(this.toLocalDate(nowMs)).diff(moment.utc(date), "days");
+    if (ageInDays === 0) return this.t("common.time.today");
+    if (ageInDays === 1) return this.t("common.time.yesterday");
+    const weekday = this.formatWeekday(date);
+    return this.t("common.time.day", { weekday, date: this.formatDate(date, nowMs) });
+  }
+
+  formatWeekday(date: LocalDate): string {
+    return this.t(`common.time.weekdays.${WEEKDAYS[moment.utc(date).day()] ?? "sun"}`);
+  }
+
+  formatMonth(month: LocalMonth): string {
+    return moment.utc(month, "YYYY-MM").format(this.t("common.time.patterns.month"));
+  }
+
+  /** "18 s", "25 min", "30 h" or "2 days", rounded down. */
+  formatDuration(durationMs: number): string {
+    const countUnits = (unitMs: number): { count: number } => ({
+      count: Math.floor(Math.max(0, durationMs) / unitMs),
+    });
+    if (durationMs < MINUTE_MS) return this.t("common.time.seconds", countUnits(SECOND_MS));
+    if (durationMs < HOUR_MS) return this.t("common.time.minutes", countUnits(MINUTE_MS));
+    if (durationMs < 2 * DAY_MS) return this.t("common.time.hours", countUnits(HOUR_MS));
+    return this.t("common.time.days", countUnits(DAY_MS));
+  }
+
+  /** "just now" or "25 min ago". */
+  formatAge(instant: Instant, nowMs: number): string {
+    const ageMs = nowMs - new Date(instant).getTime();
+    if (ageMs < JUST_NOW_BELOW_MS) return this.t("common.time.justNow");
+    return this.t("common.time.ago", { duration: this.formatDuration(ageMs) });
+  }
+
+  private toHomeTime(instant: Instant): Moment {
+    return moment.tz(instant, this.timezone);
+  }
+}
+
+/** "1:42". It rounds up, so it reads 0:00 only when the time is over. */
+export function formatCountdown(remainingMs: number): string {
+  const seconds = Math.ceil(Math.max(0, remainingMs) / SECOND_MS);
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}

@@ -1,0 +1,26 @@
+export const homes = {
+  title: "Your homes",
+  account: "Account",
+  create: "Create home",
+  enterInvite: "Enter invite code",
+  emptyTitle: "Add a home or accept an invitation",
+  emptyMessage: "Have the gateway and its label at hand, or the code from your invitation e-mail.",
+  removed: "That home is no longer in your list",
+  armState: { armed: "Armed", disarmed: "Disarmed" },
+  status: {
+    alarm: "Alarm sounding",
+    entryDelay: "Entry delay running",
+    arming: "Arming…",
+    disarming: "Disarming…",
+    armFailed: "Arming failed",
+    disarmFailed: "Disarming failed",
+    unguarded: "Armed, but no sensor is guarding",
+    unreachable: "Armed, but alerts can't reach you",
+  },
+  gateway: {
+    none: "No gateway yet",
+    pairing: "Gateway pairing",
+    online: "Gateway online",
+    offline: "Gateway offline",
+  },
+};

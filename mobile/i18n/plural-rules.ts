@@ -1,0 +1,2 @@
+// Hermes lacks Intl.PluralRules, which i18next requires.
+import "intl-pluralrules";

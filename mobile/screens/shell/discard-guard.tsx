@@ -1,0 +1,32 @@
+import { type NavigationAction, usePreventRemove, useRoute } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { DiscardSheet } from "@/components/form/discard-sheet";
+import { getRouteHomeId } from "@/screens/navigation/params";
+import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
+import { useAppSelector } from "@/store/hooks";
+import { selectRemovedHomeIds } from "@/store/slices/removed-homes-slice";
+
+/** Asks before the back button, the back gesture or a link closes a form with typed text. */
+export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const homeId = getRouteHomeId(useRoute());
+  const isHomeRemoved = useAppSelector(selectRemovedHomeIds).some((id) => id === homeId);
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  usePreventRemove(hasUnsavedChanges && !isHomeRemoved, ({ data }) =>
+    setBlockedAction(data.action),
+  );
+
+  function discard(): void {
+    setBlockedAction(null);
+    if (blockedAction) navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <DiscardSheet
+      visible={blockedAction !== null}
+      onDiscard={discard}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

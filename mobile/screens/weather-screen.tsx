@@ -1,0 +1,7 @@
+import type { ReactElement } from "react";
+import type { ScreenProps } from "@/screens/navigation/params";
+import { ScreenShell } from "@/screens/shell/screen-shell";
+
+export function WeatherScreen({ route }: ScreenProps<"Weather">): ReactElement {
+  return <ScreenShell title={route.name} />;
+}
