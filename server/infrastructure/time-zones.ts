@@ -1,7 +1,8 @@
-import type { LocalDate } from "@sillwatch/contract";
+import { type LocalDate, type LocalMonth, MINUTE_MS } from "@sillwatch/contract";
 import moment from "moment-timezone";
+import type { LocalTime } from "../domain/history/local-time";
 import { InvalidInputError } from "../domain/RefusalError";
-import type { EpochMs } from "../domain/time";
+import { type EpochMs, toIsoDateTime } from "../domain/time";
 
 const DATE_FORMAT = "YYYY-MM-DD";
 
@@ -22,5 +23,30 @@ export function getStartOfDay(date: LocalDate, timezone: string): EpochMs {
 /** Returns the exclusive end of `date`, which is not always 24 hours after its start. */
 export function getEndOfDay(date: LocalDate, timezone: string): EpochMs {
   const nextDate = moment.utc(date, DATE_FORMAT).add(1, "day");
-  return nextDate.tz(timezone, true).valueOf();
+  return moment.tz(nextDate.toArray(), timezone).valueOf();
+}
+
+export function addDays(date: LocalDate, dayCount: number): LocalDate {
+  return moment.utc(date, DATE_FORMAT).add(dayCount, "days").format(DATE_FORMAT);
+}
+
+/** Subtracts calendar months in UTC. A day that the target month lacks becomes its last day. */
+export function subtractMonths(time: EpochMs, monthCount: number): EpochMs {
+  return moment.utc(time).subtract(monthCount, "months").valueOf();
+}
+
+export function listDatesOfMonth(month: LocalMonth): LocalDate[] {
+  const firstDate = `${month}-01`;
+  const dayCount = moment.utc(firstDate, DATE_FORMAT).daysInMonth();
+  return Array.from({ length: dayCount }, (_, index) => addDays(firstDate, index));
+}
+
+/** Runs for each row of an export, so it reads the zone's offset without building a moment. */
+export function toLocalTime(time: EpochMs, timezone: string): LocalTime {
+  const zone = moment.tz.zone(timezone);
+  if (!zone) throw new Error(`Unknown timezone "${timezone}"`);
+  // A zone counts minutes west of UTC.
+  const offsetMinutes = -zone.utcOffset(time);
+  const text = toIsoDateTime(time + offsetMinutes * MINUTE_MS);
+  return { date: text.slice(0, 10), time: text.slice(11, 19), offsetMinutes };
 }

@@ -1,3 +1,6 @@
-import type { Route } from "../route";
+import { getHistoryPage } from "../../services/history/event-pages";
+import { defineRoute, type Route } from "../route";
 
-export const HISTORY_ROUTES: Route[] = [];
+export const HISTORY_ROUTES: Route[] = [
+  defineRoute("GET /homes/:homeId/events", "member", getHistoryPage),
+];

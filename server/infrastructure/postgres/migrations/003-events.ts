@@ -19,13 +19,21 @@ export const EVENTS_MIGRATION = `
     reviewed_by uuid,
     reviewed_at bigint,
     review_note text
+  ) with (
+    -- Frequent vacuums keep scans index-only, and clear the entries that retention leaves behind.
+    autovacuum_vacuum_scale_factor = 0.01,
+    autovacuum_vacuum_insert_scale_factor = 0.02
   );
-  create index events_by_home on events (home_id, occurred_at, id);
-  create index events_by_type on events (home_id, type, occurred_at, id);
-  create index events_by_sensor on events (home_id, sensor_id, occurred_at, id)
+  create index events_by_type on events (home_id, type, occurred_at, id) include (incident_id);
+  create index events_by_sensor on events (home_id, sensor_id, type, occurred_at, id)
     where sensor_id is not null;
-  create index events_by_user on events (home_id, user_id, occurred_at, id)
+  create index events_by_user on events (home_id, user_id, type, occurred_at, id)
     where user_id is not null;
+  create index events_by_incident on events (incident_id, occurred_at, id)
+    where incident_id is not null;
+  create index events_unreviewed on events (home_id, occurred_at, id)
+    where reviewed_at is null and (incident_id is not null or type = 'inactivity');
+  create index events_by_time on events (occurred_at);
   create unique index events_by_deduplication_key on events (deduplication_key, home_id)
     where deduplication_key is not null;
 
