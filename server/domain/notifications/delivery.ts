@@ -58,6 +58,16 @@ export function toDeliveryRecord({ notice, recipient, channel, status }: Deliver
   return { alertId: getAlertId(notice.event), userId: recipient.userId, channel, status };
 }
 
+/** Returns the notices of `deliveries`, each restricted to its recipients among them. */
+export function toAddressedNotices(deliveries: Delivery[]): QueuedNotice[] {
+  const userIdsByNotice = new Map<QueuedNotice, string[]>(
+    deliveries.map(({ notice }) => [notice, []]),
+  );
+  for (const { notice, recipient } of deliveries)
+    userIdsByNotice.get(notice)?.push(recipient.userId);
+  return [...userIdsByNotice].map(([notice, userIds]) => ({ ...notice, userIds }));
+}
+
 function getInitialStatus(
   event: NoticeEvent,
   recipient: Recipient,

@@ -1,4 +1,4 @@
-import type { Job } from "graphile-worker";
+import type { JobHelpers } from "graphile-worker";
 
 /** Lower values run first, so a backlog of retries or routine mail delays no new alarm. */
 export const JOB_PRIORITIES = { urgent: 0, urgentRetry: 1, routine: 2, routineRetry: 3 };
@@ -19,29 +19,38 @@ export type RetryState = {
   queuedAt: number;
 };
 
-export type JobAttempt = RetryState & { jobId: string; task: string };
+export type JobAttempt = RetryState & {
+  jobId: string;
+  task: string;
+  /** Aborts when the workers are closing. */
+  abortSignal: AbortSignal;
+};
 
-export function getJobAttempt(job: Job): JobAttempt {
+export function getJobAttempt({ job, abortSignal }: JobHelpers): JobAttempt {
   const { retryCount = 0, queuedAt = job.created_at.getTime() } =
     job.payload as Partial<RetryState>;
-  return { jobId: job.id, task: job.task_identifier, retryCount, queuedAt };
+  return { jobId: job.id, task: job.task_identifier, retryCount, queuedAt, abortSignal };
 }
 
-/**
- * A retry is a new job, because graphile-worker's own backoff cannot be capped. Its key starts
- * with `queuedAt`, because the public `jobs` view shows keys but not payloads.
- */
+/** A retry is a new job, because graphile-worker's own backoff cannot be capped. */
 export function buildRetryJob(
-  { jobId, task, retryCount, queuedAt }: JobAttempt,
-  { payload, priority, delayMs }: Required<Pick<JobSpec, "payload" | "priority" | "delayMs">>,
-): Required<JobSpec> {
+  attempt: JobAttempt,
+  payload: object,
+  { isUrgent, delayMs }: { isUrgent: boolean; delayMs: number },
+): JobSpec {
+  const retryState: RetryState = { retryCount: attempt.retryCount + 1, queuedAt: attempt.queuedAt };
   return {
-    task,
-    payload: { ...payload, retryCount: retryCount + 1, queuedAt },
-    priority,
+    task: attempt.task,
+    payload: { ...payload, ...retryState },
+    priority: isUrgent ? JOB_PRIORITIES.urgentRetry : JOB_PRIORITIES.routineRetry,
     delayMs,
-    key: `${queuedAt}:${jobId}:${priority}`,
+    key: getRetryJobKey(attempt),
   };
+}
+
+/** Starts with `queuedAt` for the age metric, because the `jobs` view shows keys but no payloads. */
+export function getRetryJobKey({ queuedAt, jobId }: JobAttempt): string {
+  return `${queuedAt}:${jobId}`;
 }
 
 /** The SQL call that queues the JobSpec in a JSON column named `job`. */

@@ -1,0 +1,94 @@
+import { type DeliveryStatus, SECOND_MS } from "@sillwatch/contract";
+import { LRUCache } from "lru-cache";
+import pTimeout from "p-timeout";
+import type { Delivery } from "../../domain/notifications/delivery";
+import type { ServiceContext } from "../context";
+import type { DeliveryMetrics } from "./delivery-metrics";
+import { buildPushPayload } from "./notice-content";
+
+export const PUSH_WORKER_COUNT = 64;
+
+/** A send that has not settled by then counts as failed. */
+export const PUSH_TIMEOUT_MS = 4 * SECOND_MS;
+
+const WORKER_WAIT_MS = SECOND_MS;
+
+/** Applies once half of the workers are waiting, so that hanging sends never occupy them all. */
+const BUSY_WORKER_WAIT_MS = 10;
+
+const REMEMBERED_SEND_COUNT = 20_000;
+
+/** Calls the push sender, which may throw, hang or succeed after its timeout. */
+export class PushDispatcher {
+  /** Keeps a late success, or a job that runs again after a database fault, from sending twice. */
+  readonly #acceptedSends = new LRUCache<string, true>({ max: REMEMBERED_SEND_COUNT });
+  #waitingWorkerCount = 0;
+
+  constructor(
+    private readonly context: ServiceContext,
+    private readonly metrics: DeliveryMetrics,
+  ) {}
+
+  /** Sends the pending `deliveries` concurrently, and sets each one's status. Never rejects. */
+  async sendPushes(deliveries: Delivery[], queuedAt: number): Promise<void> {
+    const sends = deliveries.filter(isPending).map(async (delivery) => {
+      delivery.status = await this.#sendPush(delivery, queuedAt);
+    });
+    await settleWithin(Promise.all(sends), PUSH_TIMEOUT_MS);
+
+    for (const delivery of deliveries.filter(isPending)) {
+      delivery.status = "failed";
+      this.metrics.sendCount.inc({ channel: "push", outcome: "timeout" });
+      this.context.log.warn({ eventId: delivery.notice.event.id }, "The push sender timed out");
+    }
+  }
+
+  /** Waits for as long as the calling worker can be spared. Returns whether `sending` finished. */
+  async waitForSends(sending: Promise<void>): Promise<boolean> {
+    const isBusy = this.#waitingWorkerCount >= PUSH_WORKER_COUNT / 2;
+    this.#waitingWorkerCount += 1;
+    const isFinished = await settleWithin(sending, isBusy ? BUSY_WORKER_WAIT_MS : WORKER_WAIT_MS);
+    this.#waitingWorkerCount -= 1;
+    return isFinished;
+  }
+
+  async #sendPush({ notice, recipient }: Delivery, queuedAt: number): Promise<DeliveryStatus> {
+    const { adapters, clock, log } = this.context;
+    if (!adapters.push) return "unavailable";
+
+    const acceptedStatus = recipient.hasPushToken ? "sent" : "unregistered";
+    const sendKey = `${notice.event.id}:${recipient.userId}`;
+    if (this.#acceptedSends.has(sendKey)) return acceptedStatus;
+
+    try {
+      await adapters.push.send(
+        [recipient.userId],
+        buildPushPayload(notice, recipient.language, clock.now()),
+      );
+    } catch (error) {
+      this.metrics.sendCount.inc({ channel: "push", outcome: "failed" });
+      // The error's message is left out, because it can quote a device token.
+      const errorType = error instanceof Error ? error.name : typeof error;
+      log.warn({ eventId: notice.event.id, errorType }, "The push sender failed");
+      return "failed";
+    }
+    this.#acceptedSends.set(sendKey, true);
+    this.metrics.sendCount.inc({ channel: "push", outcome: "sent" });
+    if (notice.event.incidentId !== null) {
+      this.metrics.alarmToPushSeconds.observe(Math.max(0, Date.now() - queuedAt) / SECOND_MS);
+    }
+    return acceptedStatus;
+  }
+}
+
+function isPending({ status }: Delivery): boolean {
+  return status === "pending";
+}
+
+/** Returns whether `promise` resolved within `timeoutMs`. */
+function settleWithin(promise: Promise<unknown>, timeoutMs: number): Promise<boolean> {
+  return pTimeout(
+    promise.then(() => true),
+    { milliseconds: timeoutMs, fallback: () => false },
+  );
+}

@@ -1,0 +1,39 @@
+import type { Channel } from "@sillwatch/contract";
+import {
+  type Delivery,
+  isRecorded,
+  planDeliveries,
+  toDeliveryRecord,
+} from "../../domain/notifications/delivery";
+import type { QueuedNotice } from "../../domain/notifications/notice";
+import { readDeliveries, saveDeliveries } from "../../infrastructure/postgres/queries/deliveries";
+import { readRecipients } from "../../infrastructure/postgres/queries/recipients";
+import { updateTestAlert } from "../../infrastructure/postgres/queries/test-alerts";
+import type { ServiceContext } from "../context";
+
+/** Addresses `notices` by the memberships, preferences and addresses that hold now. */
+export async function resolveDeliveries(
+  { pool, database }: ServiceContext,
+  notices: QueuedNotice[],
+  channel: Channel,
+): Promise<Delivery[]> {
+  const homeIds = notices.map(({ event }) => event.homeId);
+  const inactivityEventIds = notices.flatMap(({ event }) => event.details.inactivityEventId ?? []);
+  const [recipientsByHomeId, inactivityRecords] = await Promise.all([
+    readRecipients(pool, homeIds),
+    readDeliveries(database, inactivityEventIds),
+  ]);
+  return planDeliveries(notices, channel, { recipientsByHomeId, inactivityRecords });
+}
+
+export async function recordResults(
+  { pool, database }: ServiceContext,
+  deliveries: Delivery[],
+): Promise<void> {
+  await saveDeliveries(pool, deliveries.filter(isRecorded).map(toDeliveryRecord), {
+    isResult: true,
+  });
+  for (const delivery of deliveries.filter(({ notice }) => notice.event.type === "test")) {
+    await updateTestAlert(database, toDeliveryRecord(delivery));
+  }
+}

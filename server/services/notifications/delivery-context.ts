@@ -1,0 +1,11 @@
+import type { Mailer } from "../../infrastructure/mail/Mailer";
+import type { ServiceContext } from "../context";
+import type { DeliveryMetrics } from "./delivery-metrics";
+import type { PushDispatcher } from "./PushDispatcher";
+
+/** What every job is given. `pool` and `database` are the workers' own connections. */
+export type DeliveryContext = ServiceContext & {
+  mailer: Mailer;
+  pushDispatcher: PushDispatcher;
+  deliveryMetrics: DeliveryMetrics;
+};
