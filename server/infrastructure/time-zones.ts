@@ -1,6 +1,6 @@
 import { type LocalDate, type LocalMonth, MINUTE_MS } from "@sillwatch/contract";
 import moment from "moment-timezone";
-import type { LocalTime } from "../domain/history/local-time";
+import type { LocalDay, LocalTime } from "../domain/history/local-time";
 import { InvalidInputError } from "../domain/RefusalError";
 import { type EpochMs, toIsoDateTime } from "../domain/time";
 
@@ -24,6 +24,10 @@ export function getStartOfDay(date: LocalDate, timezone: string): EpochMs {
 export function getEndOfDay(date: LocalDate, timezone: string): EpochMs {
   const nextDate = moment.utc(date, DATE_FORMAT).add(1, "day");
   return moment.tz(nextDate.toArray(), timezone).valueOf();
+}
+
+export function getLocalDay(date: LocalDate, timezone: string): LocalDay {
+  return { date, startsAt: getStartOfDay(date, timezone), endsAt: getEndOfDay(date, timezone) };
 }
 
 export function addDays(date: LocalDate, dayCount: number): LocalDate {

@@ -1,4 +1,10 @@
 import type { LocalDate } from "@sillwatch/contract";
+import type { EpochMs } from "../time";
+
+/** `endsAt` is exclusive. */
+export type TimeRange = { startsAt: EpochMs; endsAt: EpochMs };
+
+export type LocalDay = TimeRange & { date: LocalDate };
 
 /** An instant in a home's time zone. `time` is `HH:mm:ss`; `offsetMinutes` is east of UTC. */
 export type LocalTime = { date: LocalDate; time: string; offsetMinutes: number };

@@ -10,6 +10,7 @@ import type { HomeCaller } from "../access";
 import type { ServiceContext } from "../context";
 import { localizeEvent } from "../history/localize-event";
 import { getHomeState, updateHome } from "../homes/home-state";
+import { listAlertDeliveries } from "../notifications/alert-deliveries";
 
 const MAX_INCIDENT_EVENT_COUNT = 20;
 
@@ -24,7 +25,7 @@ export async function getAlert(
   const [state, incidentEvents, deliveries] = await Promise.all([
     getHomeState(context, homeId),
     incidentId ? listIncidentEvents(database, incidentId, MAX_INCIDENT_EVENT_COUNT) : [],
-    [],
+    listAlertDeliveries(context, event),
   ]);
 
   const now = clock.now();

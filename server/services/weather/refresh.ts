@@ -1,7 +1,15 @@
+import type { ServiceContext } from "../context";
 import type { SweepTask } from "../SweepLoop";
+import { RefreshRound } from "./RefreshRound";
 
 export const WEATHER_REFRESH_TASK: SweepTask = {
   name: "weather_refresh",
-  intervalMs: 1_000,
-  runBatch: async () => false,
+  intervalMs: 500,
+  runBatch: refreshDueHomes,
 };
+
+async function refreshDueHomes(context: ServiceContext, signal: AbortSignal): Promise<boolean> {
+  const source = context.adapters.weather;
+  if (source) await new RefreshRound(context, source, signal).run();
+  return false;
+}

@@ -33,7 +33,8 @@ export const EVENTS_MIGRATION = `
     where incident_id is not null;
   create index events_unreviewed on events (home_id, occurred_at, id)
     where reviewed_at is null and (incident_id is not null or type = 'inactivity');
-  create index events_by_time on events (occurred_at);
+  -- For retention. Equal keys are stored once, and no query on one home can choose this index.
+  create index events_by_minute on events ((occurred_at / 60000));
   create unique index events_by_deduplication_key on events (deduplication_key, home_id)
     where deduplication_key is not null;
 

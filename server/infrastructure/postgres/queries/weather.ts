@@ -1,8 +1,7 @@
-import type { Weather } from "@sillwatch/contract";
+import type { EpochMs } from "../../../domain/time";
+import type { StoredWeather } from "../../../domain/weather/apply-report";
 import type { WarningRecord } from "../../../domain/weather/warning";
 import type { Database } from "../database";
-
-export type StoredWeather = { weather: Weather | null; warnings: WarningRecord[] };
 
 export async function readWeather(database: Database, homeId: string): Promise<StoredWeather> {
   const row = await database
@@ -13,15 +12,14 @@ export async function readWeather(database: Database, homeId: string): Promise<S
   return row ?? { weather: null, warnings: [] };
 }
 
-/** A `dueAt` of 0 puts the first fetch ahead of any backlog of periodic refreshes. */
 export async function insertWeather(
   transaction: Database,
-  position: { homeId: string; lat: number; lon: number },
+  schedule: { homeId: string; lat: number; lon: number; dueAt: EpochMs },
   warnings: WarningRecord[],
 ): Promise<void> {
   await transaction
     .insertInto("homeWeather")
-    .values({ ...position, warnings: JSON.stringify(warnings), dueAt: 0, generation: 0 })
+    .values({ ...schedule, warnings: JSON.stringify(warnings), generation: 0 })
     .execute();
 }
 
