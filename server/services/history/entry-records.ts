@@ -13,6 +13,7 @@ import { getLocalDay, listDatesOfMonth, toLocalTime } from "../../infrastructure
 import type { HomeCaller } from "../access";
 import type { ServiceContext } from "../context";
 import { toEntryRecordRow } from "./csv-rows";
+import { getRetentionCutoff } from "./retention";
 
 type EntryRecordsQuery = RouteInput<"GET /homes/:homeId/entry-records">;
 
@@ -24,9 +25,12 @@ export async function getEntryRecords(
   const { timezone } = await getHomeHeader(database, homeId);
   const today = toLocalTime(clock.now(), timezone).date;
   const month = query.month ?? today.slice(0, "YYYY-MM".length);
+  // A day whose events are deleted would falsely read as a day on which nobody came.
+  const retentionCutoff = getRetentionCutoff(clock.now());
   const localDays = listDatesOfMonth(month)
     .filter((date) => date <= today)
-    .map((date) => getLocalDay(date, timezone));
+    .map((date) => getLocalDay(date, timezone))
+    .filter(({ startsAt }) => startsAt >= retentionCutoff);
 
   const rows = await readEntryRecords(database, homeId, localDays);
   const days = rows.map((row) => ({

@@ -1,4 +1,5 @@
 import { LIMITS, SECOND_MS } from "@sillwatch/contract";
+import type { EpochMs } from "../../domain/time";
 import {
   deleteEventsBefore,
   lockRetention,
@@ -17,10 +18,14 @@ export const RETENTION_TASK: SweepTask = {
   runBatch: deleteExpiredEvents,
 };
 
+export function getRetentionCutoff(now: EpochMs): EpochMs {
+  return subtractMonths(now, LIMITS.retentionMonths);
+}
+
 function deleteExpiredEvents({ database, clock }: ServiceContext): Promise<boolean> {
   return database.transaction().execute(async (transaction) => {
     await lockRetention(transaction);
-    const cutoff = subtractMonths(clock.now(), LIMITS.retentionMonths);
+    const cutoff = getRetentionCutoff(clock.now());
     const expiredCount = await deleteEventsBefore(transaction, cutoff, BATCH_EVENT_COUNT);
     const hasPurged = await purgeDeletedHome(transaction, BATCH_EVENT_COUNT);
     return hasPurged || expiredCount === BATCH_EVENT_COUNT;
