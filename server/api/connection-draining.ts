@@ -2,7 +2,7 @@ import type { Socket } from "node:net";
 import type { FastifyInstance } from "fastify";
 
 const IDLE_CHECK_INTERVAL_MS = 25;
-const DRAIN_TIMEOUT_MS = 5_000;
+export const DRAIN_TIMEOUT_MS = 5_000;
 
 /** Makes `app.close()` end each connection once it is idle, and all after DRAIN_TIMEOUT_MS. */
 export function registerConnectionDraining(app: FastifyInstance): void {

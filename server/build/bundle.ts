@@ -4,7 +4,10 @@ import manifest from "../package.json" with { type: "json" };
 
 await build({
   absWorkingDir: fileURLToPath(new URL("..", import.meta.url)),
-  entryPoints: ["main.ts"],
+  entryPoints: {
+    main: "main.ts",
+    "place-search-main": "infrastructure/places/place-search-main.ts",
+  },
   outdir: "dist",
   bundle: true,
   platform: "node",
