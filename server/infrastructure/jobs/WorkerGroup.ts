@@ -1,3 +1,4 @@
+import { defaultMaxListeners, setMaxListeners } from "node:events";
 import {
   runTaskList,
   type TaskList,
@@ -85,6 +86,8 @@ export class WorkerGroup {
       tasks,
       this.pool,
     );
+    // Each running task can add an abort listener.
+    setMaxListeners(defaultMaxListeners + concurrency, workerPool.abortSignal);
     workerPool.promise.then(
       () => this.reportFault("A worker pool stopped"),
       (error: unknown) => this.reportFault(error),
