@@ -58,7 +58,7 @@ export async function startEnvironment(options: EnvironmentOptions): Promise<Dev
       PUBLIC_URL: serverUrl,
       HOST: "127.0.0.1",
       PORT: "0",
-      LOG_LEVEL: process.env.LOG_LEVEL ?? "warn",
+      LOG_LEVEL: process.env.LOG_LEVEL ?? "error",
     },
     clock,
     adapters: (host) => ({ push: push.createAdapter(host), weather }),

@@ -8,7 +8,7 @@ import config from "../../.dependency-cruiser.js";
 
 /** The rule, the planted file, and the import that breaks the rule. */
 const VIOLATIONS = [
-  ["no-cycles", "contract/cycle.ts", "./cycle-target"],
+  ["no-cycles", "contract/cycle.ts", "./target"],
   ["no-unresolved-imports", "dev/planted.ts", "./missing"],
   ["no-dev-code-in-production", "server/uses-dev.ts", "../dev/planted"],
   ["workspaces-share-only-contract", "mobile/uses-server.ts", "../server/uses-dev"],
@@ -47,7 +47,7 @@ beforeAll(async () => {
     await writeFile(join(root, dirname(path), "target.ts"), "export {};");
     await writeFile(join(root, path), `import "${specifier}";`);
   }
-  await writeFile(join(root, "contract/cycle-target.ts"), 'import "./cycle";');
+  await writeFile(join(root, "contract/target.ts"), 'import "./cycle";');
 
   const result = spawnSync("npm", ["run", "check:imports"], { cwd: root, encoding: "utf8" });
   exitCode = result.status;

@@ -1,11 +1,15 @@
 import { randomUUID } from "node:crypto";
+import { createRequire } from "node:module";
 import type { Page } from "@playwright/test";
-import { WEB_APP_PATH } from "@sillwatch/contract";
+import { type Session, WEB_APP_PATH } from "@sillwatch/contract";
 import type { ReverseProxy } from "../../../dev/ReverseProxy";
 import { PUSH_STORAGE_KEYS } from "../../../dev/stand-ins/push-protocol";
 import type { PushPermission } from "../../../mobile/domain/ports/PushReceiver";
-import { STORAGE_KEYS } from "../../../mobile/store/persistence/storage-keys";
 import type { TestServer, TestUser } from "../backend";
+
+// mobile/ is a CommonJS package, which Playwright compiles only when it is required.
+const require = createRequire(import.meta.url);
+const { STORAGE_KEYS } = require("../../../mobile/store/persistence/storage-keys.ts");
 
 export type OpenAppOptions = {
   /** A deep link below /app/, such as `homes/${homeId}`. */
@@ -28,13 +32,7 @@ export function createAppOpener(
 ): OpenApp {
   return async (user, options = {}) => {
     const { path = "", pushPermission = "granted", showPushes, page = defaultPage } = options;
-    await seedStorage(page, {
-      [PUSH_STORAGE_KEYS.permission]: pushPermission,
-      ...(user && {
-        [STORAGE_KEYS.token]: JSON.stringify(user.token),
-        [STORAGE_KEYS.user]: JSON.stringify(user.session.user),
-      }),
-    });
+    await seedStorage(page, user?.session, pushPermission);
     if (showPushes) {
       server.push.on("sent", ({ tokens, payload }) => proxy.pushRelay.deliverPush(tokens, payload));
     }
@@ -47,8 +45,19 @@ export function createAppOpener(
   };
 }
 
-/** Writes `items` to local storage before the next page load only, so that a reload keeps changes. */
-async function seedStorage(page: Page, items: Record<string, string>): Promise<void> {
+/** Fills local storage before the next page load only, so that a reload keeps later changes. */
+export async function seedStorage(
+  page: Page,
+  session: Session | undefined,
+  pushPermission: PushPermission,
+): Promise<void> {
+  const items = {
+    [PUSH_STORAGE_KEYS.permission]: pushPermission,
+    ...(session && {
+      [STORAGE_KEYS.token]: JSON.stringify(session.token),
+      [STORAGE_KEYS.user]: JSON.stringify(session.user),
+    }),
+  };
   await page.addInitScript(
     ({ items, markerKey }) => {
       if (location.protocol !== "http:" || localStorage.getItem(markerKey)) return;
