@@ -1,14 +1,13 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { usePorts } from "@/composition/PortsProvider";
-import { useAppFonts } from "@/design-system";
 
-type BootGateProps = { stateRestored: Promise<void>; children: ReactNode };
+type BootGateProps = { areFontsLoaded: boolean; stateRestored: Promise<void>; children: ReactNode };
 
 /** Keeps the splash screen until the fonts and the saved state are loaded. It waits for no call. */
-export function BootGate({ stateRestored, children }: BootGateProps): ReactNode {
+export function BootGate({ areFontsLoaded, stateRestored, children }: BootGateProps): ReactNode {
   const { system } = usePorts();
   const [isStateRestored, setIsStateRestored] = useState(false);
-  const isReady = useAppFonts() && isStateRestored;
+  const isReady = areFontsLoaded && isStateRestored;
 
   useEffect(() => {
     void stateRestored.then(() => setIsStateRestored(true));

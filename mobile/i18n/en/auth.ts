@@ -1,1 +1,1 @@
-export const auth = {};
+export const auth = { signIn: "Sign in", email: "E-mail", password: "Password" };

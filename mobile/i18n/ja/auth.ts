@@ -1,3 +1,7 @@
 import type { Translation } from "@/i18n/keys";
 
-export const auth: Translation<"auth"> = {};
+export const auth: Translation<"auth"> = {
+  signIn: "ログイン",
+  email: "メールアドレス",
+  password: "パスワード",
+};

@@ -57,7 +57,7 @@ export function dispatchOnAccepted<Args, Result>(
 export function patchOnAccepted<Args, Result>(
   toMessages: (result: Result, args: Args) => RealtimeMessage[],
 ): LifecycleHandler<Result> {
-  return dispatchOnAccepted((result, args, meta) =>
+  return dispatchOnAccepted<Args, Result>((result, args, meta) =>
     messagesReceived([...toMessages(result, args), ...(meta?.concurrentMessages ?? [])]),
   );
 }

@@ -1,0 +1,61 @@
+import { createHome, expect, expectAccessible, signUp, test } from "../harness/browser";
+
+const OFFLINE_BAR = /^Offline — last updated \d\d:\d\d$/;
+
+test("Acceptance check 1: Empty start", async ({ page, server, openApp }) => {
+  await openApp(await signUp(server));
+
+  await expect(page.getByText("Add a home or accept an invitation")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Create home" })).toBeVisible();
+  await expect(page.getByRole("button", { name: "Enter invite code" })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("the list follows a home's arm state live", async ({ page, server, openApp }) => {
+  const { home, owner } = await createHome(server);
+  await openApp(owner);
+  await expect(
+    page.getByRole("button", { name: "Apartment Disarmed Gateway online" }),
+  ).toBeVisible();
+
+  await home.arm();
+
+  await expect(page.getByRole("button", { name: "Apartment Armed Gateway online" })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test("a cold start without the server shows the cached list until it returns", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { owner } = await createHome(server);
+  await openApp(owner);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes("Apartment"));
+
+  await server.stop();
+  await page.reload();
+  await expect(page.getByText(OFFLINE_BAR)).toBeVisible();
+  await expect(page.getByText("Apartment")).toBeVisible();
+
+  await server.restart();
+  await expect(page.getByText(OFFLINE_BAR)).toBeHidden({ timeout: 15_000 });
+});
+
+test("a proxy's HTML 401 shows the offline bar and keeps the session", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { owner } = await createHome(server);
+  await openApp(owner);
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes("Apartment"));
+
+  await page.route(/\/(me|homes)$/, (route) =>
+    route.fulfill({ status: 401, contentType: "text/html", body: "<h1>Unauthorized</h1>" }),
+  );
+  await page.reload();
+
+  await expect(page.getByText(OFFLINE_BAR)).toBeVisible();
+  await expect(page.getByText("Apartment")).toBeVisible();
+});
