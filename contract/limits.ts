@@ -37,6 +37,7 @@ export const LIMITS = {
   failedAttempts: 10,
   failedAttemptWindowMinutes: 15,
   mailedCodesPerHour: 5,
+  testAlertsPerHour: 10,
   mailedCodeAttempts: 5,
   mailedCodeLifetimeMinutes: 10,
   inviteLifetimeDays: 7,

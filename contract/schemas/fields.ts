@@ -23,6 +23,7 @@ function createBoundedText(
 ): StringSchema {
   const { min, max } = RANGES[rangeName];
   return createNormalizedString(rangeName, normalize)
+    .meta({ jsonSchema: { minLength: min, maxLength: max } })
     .test("length", rangeName, (text) => {
       if (typeof text !== "string") return true;
       const length = countCodePoints(text);
@@ -72,6 +73,7 @@ export const emailField = createNormalizedString("email", normalizeEmail)
 
 export const passwordField = string()
   .strict()
+  .meta({ jsonSchema: { maxLength: RANGES.passwordLength.max } })
   .required("passwordRequired")
   .test(
     "maximum",
@@ -80,6 +82,9 @@ export const passwordField = string()
   );
 
 export const newPasswordField = passwordField
+  .meta({
+    jsonSchema: { minLength: RANGES.passwordLength.min, maxLength: RANGES.passwordLength.max },
+  })
   .required("passwordTooShort")
   .test(
     "minimum",
