@@ -1,6 +1,6 @@
 import { DEFAULTS, type RouteInput } from "@sillwatch/contract";
 import type { EpochMs } from "../time";
-import { queueArmStateCommand } from "./commands";
+import { queueArmStateCommand, removeCommands } from "./commands";
 import type { Decision } from "./decision";
 import type { HomeRecord } from "./state";
 
@@ -46,4 +46,5 @@ export function changeHomeSettings(
 
   const affectsGateway = ARM_COMMAND_SETTINGS.some((name) => home[name] !== previousHome[name]);
   if (affectsGateway && home.armState === "armed") queueArmStateCommand(decision);
+  if (!home.voiceWarnings) removeCommands(decision, ({ body }) => body.cmd === "announce");
 }
