@@ -1,0 +1,52 @@
+import { expect, it } from "vitest";
+import { Batcher } from "../Batcher";
+
+function createBatcher(options = {}) {
+  const batches = [];
+  const batcher = new Batcher({
+    async processBatch(items) {
+      batches.push(items);
+      if (items.includes("invalid")) throw new Error("items contains an invalid item");
+      return items.map((item) => item.toUpperCase());
+    },
+    getItemSize: () => 1,
+    maxBatchSize: 10,
+    maxQueueLength: 10,
+    ...options,
+  });
+  const submitAll = (items) => Promise.allSettled(items.map((item) => batcher.submit(item)));
+  return { batches, submitAll };
+}
+
+it("runs the first item at once and batches those that arrive meanwhile", async () => {
+  const { batches, submitAll } = createBatcher();
+
+  await submitAll(["a", "b", "c"]);
+
+  expect(batches).toEqual([["a"], ["b", "c"]]);
+});
+
+it("splits a queue that exceeds maxBatchSize", async () => {
+  const { batches, submitAll } = createBatcher({ maxBatchSize: 2 });
+
+  await submitAll(["a", "b", "c", "d"]);
+
+  expect(batches).toEqual([["a"], ["b", "c"], ["d"]]);
+});
+
+it("fails only the item that failed its batch", async () => {
+  const results = await createBatcher().submitAll(["a", "b", "invalid", "c"]);
+
+  expect(results).toMatchObject([
+    { value: "A" },
+    { value: "B" },
+    { status: "rejected" },
+    { value: "C" },
+  ]);
+});
+
+it("refuses an item past maxQueueLength", async () => {
+  const results = await createBatcher({ maxQueueLength: 1 }).submitAll(["a", "b", "c"]);
+
+  expect(results[2]).toMatchObject({ reason: { code: "overloaded" } });
+});

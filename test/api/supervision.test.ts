@@ -1,0 +1,139 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@sillwatch/contract";
+import { describe, expect, it } from "vitest";
+import { createHome, setUpHome } from "../harness";
+import { getGateway, getOwnerPushes, setUpArmedHome } from "./alarm-helpers";
+
+async function disconnectGateway({ server, gateway }) {
+  gateway.isLinkUp = false;
+  await server.advanceTime(5 * MINUTE_MS);
+}
+
+describe("a gateway without heartbeats", () => {
+  it("goes offline after exactly five minutes", async () => {
+    const fixture = await setUpHome();
+    fixture.gateway.isLinkUp = false;
+
+    await fixture.server.advanceTime(5 * MINUTE_MS - SECOND_MS);
+    expect(await getGateway(fixture)).toMatchObject({ status: "online" });
+    await fixture.server.advanceTime(SECOND_MS);
+    expect(await getGateway(fixture)).toMatchObject({ status: "offline" });
+  });
+
+  it("pushes once when it goes offline and once when it returns", async () => {
+    const fixture = await setUpHome();
+    await disconnectGateway(fixture);
+    await fixture.server.advanceTime(2 * MINUTE_MS);
+
+    await fixture.rawGateway.postEvents({ type: "heartbeat" });
+
+    expect(await getOwnerPushes(fixture)).toMatchObject([
+      { type: "gatewayOffline" },
+      { type: "gatewayOnline" },
+    ]);
+  });
+
+  it.each(["arm", "disarm"])("refuses %s with 409", async (action) => {
+    const fixture = await setUpHome();
+    await disconnectGateway(fixture);
+
+    const response = await fixture.owner.send("POST", `/homes/${fixture.homeId}/${action}`);
+
+    expect(response).toMatchObject({ status: 409, body: { message: "Gateway offline" } });
+  });
+
+  it("still alarms, and stays offline", async () => {
+    const fixture = await setUpArmedHome();
+    await disconnectGateway(fixture);
+
+    await fixture.rawGateway.postEvents({ type: "impact", sensor: fixture.sensor.serial });
+
+    expect(await getGateway(fixture)).toMatchObject({ status: "offline", sirenActive: true });
+  });
+
+  it("still takes a silence", async () => {
+    const fixture = await setUpArmedHome();
+    await disconnectGateway(fixture);
+    await fixture.rawGateway.postEvents({ type: "impact", sensor: fixture.sensor.serial });
+    const { sirenAlertId: alertId } = await getGateway(fixture);
+
+    await fixture.owner.call("POST /alerts/:alertId/silence", { alertId });
+
+    expect(await fixture.rawGateway.getCommands()).toMatchObject([{ cmd: "silence" }]);
+  });
+});
+
+describe("after ten minutes of server downtime", () => {
+  it("only a gateway that stays silent goes offline", async () => {
+    const working = await setUpHome();
+    const { server } = working;
+    const unplugged = await createHome(server);
+    await server.sweep();
+    await server.stop();
+    unplugged.gateway.setPluggedIn(false);
+    server.clock.advance(10 * MINUTE_MS);
+    await server.restart();
+    await server.sweep();
+
+    await server.advanceTime(5 * MINUTE_MS);
+
+    expect(await working.home.getEvents()).toEqual([]);
+    expect(await unplugged.home.getEvents()).toMatchObject([{ type: "gatewayOffline" }]);
+  });
+});
+
+describe("a low battery", () => {
+  it.each([
+    [[20], 0],
+    [[20, 19, 24, 18, 31, 17], 1],
+    [[20, 19, 24, 18, 31, 17, 100, 19], 2],
+  ])("pushes for the readings %j a total of %i times", async (readings, expectedCount) => {
+    const fixture = await setUpHome();
+
+    for (const batteryPct of readings) await fixture.sensor.reportBattery(batteryPct);
+
+    const pushTypes = (await getOwnerPushes(fixture)).map(({ type }) => type);
+    expect(pushTypes).toEqual(Array(expectedCount).fill("lowBattery"));
+  });
+
+  it("is not implied by a missing reading", async () => {
+    const { home, rawGateway, sensor } = await setUpHome();
+
+    await rawGateway.postEvents({ type: "status", sensor: sensor.serial, battery: null });
+
+    expect(await home.getSensor(sensor.id)).toMatchObject({ status: "ok", batteryPct: 82 });
+  });
+});
+
+describe("a sensor without reports", () => {
+  it("is lost after 24 hours, with one push", async () => {
+    const fixture = await setUpHome();
+    fixture.sensor.device.isInRange = false;
+
+    await fixture.server.jumpTime(DAY_MS - SECOND_MS);
+    expect(await fixture.home.getSensor(fixture.sensor.id)).toMatchObject({ status: "ok" });
+    await fixture.server.jumpTime(SECOND_MS);
+    expect(await fixture.home.getSensor(fixture.sensor.id)).toMatchObject({ status: "lost" });
+    await fixture.server.jumpTime(HOUR_MS);
+    expect(await getOwnerPushes(fixture)).toMatchObject([{ type: "sensorLost" }]);
+  });
+
+  it("is recorded but not pushed while the gateway is offline", async () => {
+    const fixture = await setUpHome();
+    await disconnectGateway(fixture);
+
+    await fixture.server.jumpTime(DAY_MS);
+
+    expect(await fixture.home.getEvents("sensorLost")).toHaveLength(1);
+    expect(await getOwnerPushes(fixture)).toMatchObject([{ type: "gatewayOffline" }]);
+  });
+
+  it("recovers with its next check-in", async () => {
+    const { server, home, rawGateway, sensor } = await setUpHome();
+    sensor.device.isInRange = false;
+    await server.jumpTime(DAY_MS);
+
+    await rawGateway.postEvents({ type: "status", sensor: sensor.serial });
+
+    expect(await home.getSensor(sensor.id)).toMatchObject({ status: "ok", lastActivityAt: null });
+  });
+});
