@@ -4,6 +4,7 @@ import { changePassword, signIn, signUp } from "../../services/accounts/password
 import { deleteAccount, getProfile, updateProfile } from "../../services/accounts/profile";
 import { registerPushToken, unregisterPushTokens } from "../../services/accounts/push-tokens";
 import { signOut, signOutEverywhere } from "../../services/accounts/sessions";
+import { searchPlaces } from "../../services/places/search-places";
 import { defineRoute, type Route } from "../route";
 
 export const ACCOUNT_ROUTES: Route[] = [
@@ -29,4 +30,5 @@ export const ACCOUNT_ROUTES: Route[] = [
   defineRoute("POST /me/password", "user", changePassword),
   defineRoute("POST /push-tokens", "user", registerPushToken),
   defineRoute("DELETE /push-tokens", "user", unregisterPushTokens),
+  defineRoute("GET /places", "user", (_context, _caller, input) => searchPlaces(input)),
 ];
