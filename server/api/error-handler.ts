@@ -18,6 +18,7 @@ const RETRY_AFTER_SECONDS: Partial<Record<RefusalCode, number>> = {
   overloaded: 2,
   tooManyAttempts: LIMITS.failedAttemptWindowMinutes * 60,
   tooManyMailedCodes: 3_600,
+  tooManyTestAlerts: 3_600,
   tooManyInvites: 86_400,
 };
 const DEFAULT_RETRY_AFTER_SECONDS = 60;

@@ -8,7 +8,7 @@ await build({
     main: "main.ts",
     "place-search-main": "infrastructure/places/place-search-main.ts",
   },
-  outdir: "dist",
+  outdir: process.argv[2] ?? "dist",
   bundle: true,
   platform: "node",
   format: "esm",

@@ -7,6 +7,8 @@ export const REQUEST_TIMEOUTS = {
   query_timeout: 10_000,
   // Frees the home locks of a process that is frozen or cut off.
   idle_in_transaction_session_timeout: 10_000,
+  // Does the same when its host vanished in the middle of a statement.
+  options: "-c tcp_keepalives_idle=10 -c tcp_keepalives_interval=2 -c tcp_keepalives_count=3",
 } as const satisfies pg.PoolConfig;
 
 const CONNECT_TIMEOUT_MS = 5_000;

@@ -20,6 +20,8 @@ export type ServerProcessOptions = {
   env: Record<string, string>;
   /** `build` runs what `npm start` runs, and needs `npm run build --workspace server` first. */
   entry?: "source" | "build";
+  /** The file that `build` runs, in place of server/dist/main.js. */
+  bundlePath?: string;
   nodeArguments?: string[];
 };
 
@@ -102,10 +104,10 @@ export class ServerProcess {
   }
 
   private spawnChild(): void {
-    const { env, entry = "source", nodeArguments = [] } = this.options;
+    const { env, entry = "source", bundlePath, nodeArguments = [] } = this.options;
     const entryArguments =
       entry === "build"
-        ? ["--enable-source-maps", getServerPath("dist/main.js")]
+        ? ["--enable-source-maps", bundlePath ?? getServerPath("dist/main.js")]
         : ["--import", "tsx", getServerPath("main.ts")];
     const child = spawn(process.execPath, [...nodeArguments, ...entryArguments], {
       cwd: WORKING_DIRECTORY,

@@ -1,4 +1,4 @@
-import { onTestFinished } from "vitest";
+import { inject, onTestFinished } from "vitest";
 import { createHome, type HomeFixture, OffsetClock, TestServer } from "../backend";
 import { AdapterBackend } from "./AdapterBackend";
 import { ServerProcess, type ServerProcessOptions } from "./ServerProcess";
@@ -58,9 +58,17 @@ export async function startDeployment(
   };
 }
 
+export function startBuiltServer(options: ServerProcessOptions): Promise<ServerProcess> {
+  return ServerProcess.start({
+    entry: "build",
+    bundlePath: inject("serverBundlePath"),
+    ...options,
+  });
+}
+
 /** Starts a process that is killed when the current test ends. */
 export async function startServerProcess(options: ServerProcessOptions): Promise<ServerProcess> {
-  const server = await ServerProcess.start(options);
+  const server = await startBuiltServer(options);
   onTestFinished(async () => {
     await server.stop("SIGKILL");
   });
