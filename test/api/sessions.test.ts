@@ -73,15 +73,16 @@ describe("signing out", () => {
   });
 
   it("stops that phone's pushes", async () => {
-    const { server, home, owner, members, sensor } = await setUpHome({ memberCount: 1 });
+    const { server, home, owner, sensor } = await setUpHome();
+    const tablet = await signIn(server, owner.email);
+    await tablet.call("POST /push-tokens", { token: "tablet", platform: "ios" });
     await home.arm();
 
-    await members[0].call("POST /auth/logout");
+    await owner.call("POST /auth/logout");
     await sensor.strike();
     await server.waitForJobs();
 
-    expect(server.push.getPayloadsFor(owner.id)).toHaveLength(1);
-    expect(server.push.getPayloadsFor(members[0].id)).toEqual([]);
+    expect(server.push.sent.flatMap(({ tokens }) => tokens)).toEqual(["tablet"]);
   });
 
   it("everywhere ends all sessions of that user", async () => {

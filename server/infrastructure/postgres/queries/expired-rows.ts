@@ -1,3 +1,4 @@
+import { sql } from "kysely";
 import type { EpochMs } from "../../../domain/time";
 import type { Database } from "../database";
 
@@ -16,9 +17,10 @@ export async function deleteExpiredRows(
     .limit(limit)
     .forUpdate()
     .skipLocked();
+  // With `id in (subquery)`, the planner scans the whole table.
   const { numDeletedRows } = await database
     .deleteFrom(table)
-    .where("id", "in", expiredIds)
+    .where(sql<boolean>`id = any(array(${expiredIds}))`)
     .executeTakeFirstOrThrow();
   return Number(numDeletedRows);
 }

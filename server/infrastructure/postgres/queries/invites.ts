@@ -1,4 +1,5 @@
 import type { InviteStatus } from "@sillwatch/contract";
+import { sql } from "kysely";
 import type { InviteRecord } from "../../../domain/accounts/records";
 import type { EpochMs } from "../../../domain/time";
 import type { Database } from "../database";
@@ -80,7 +81,7 @@ export async function markInvitesExpired(
   const rows = await transaction
     .updateTable("invites")
     .set({ status: "expired" })
-    .where("id", "in", overdueIds)
+    .where(sql<boolean>`id = any(array(${overdueIds}))`)
     .returning("homeId")
     .execute();
   return rows.map(({ homeId }) => homeId);
