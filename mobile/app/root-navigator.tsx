@@ -10,7 +10,7 @@ import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { HomeTabs } from "@/app/home-tabs";
 import { createLinking } from "@/app/linking";
-import { accountScreens, signedOutScreens } from "@/app/routes/account-routes";
+import { accountScreens, publicScreens, signedOutScreens } from "@/app/routes/account-routes";
 import { homeScreens } from "@/app/routes/home-routes";
 import { recordsScreens } from "@/app/routes/records-routes";
 import { Stack } from "@/app/stack";
@@ -57,6 +57,7 @@ export function RootNavigator(): ReactElement {
         ) : (
           signedOutScreens
         )}
+        {publicScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -93,6 +93,12 @@ export class TimeFormat {
     return this.t("common.time.ago", { duration: this.formatDuration(ageMs) });
   }
 
+  /** `formatAge` for a text that renders about once a minute, where seconds would go stale. */
+  formatAgeInMinutes(instant: Instant, nowMs: number): string {
+    const ageMs = nowMs - new Date(instant).getTime();
+    return ageMs < MINUTE_MS ? this.t("common.time.justNow") : this.formatAge(instant, nowMs);
+  }
+
   private toHomeTime(instant: Instant): Moment {
     return moment.tz(instant, this.timezone);
   }

@@ -1,12 +1,92 @@
-import type { ReactElement } from "react";
+import { useFocusEffect } from "@react-navigation/native";
+import type { Member } from "@sillwatch/contract";
+import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDashboard } from "@/screens/hooks/use-homes";
+import { MemberRow } from "@/components/members/member-row";
+import { isReachable } from "@/components/members/member-view";
+import { ReachCard } from "@/components/members/reach-card";
+import { Banner, Button, SectionLabel } from "@/design-system";
+import { useHomeSummary } from "@/screens/hooks/use-homes";
+import { useResource } from "@/screens/hooks/use-resource";
+import { InviteSheet } from "@/screens/members/invite-sheet";
+import { LeaveHomeSheet, RemoveMemberSheet } from "@/screens/members/membership-sheets";
+import { PendingInvites } from "@/screens/members/pending-invites";
 import type { TabScreenProps } from "@/screens/navigation/params";
+import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
 import { ScreenShell } from "@/screens/shell/screen-shell";
+import { useGetMembersQuery } from "@/store/api/members-api";
+import { useAppSelector } from "@/store/hooks";
+import { selectUserId } from "@/store/slices/session-slice";
 
 export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const userId = useAppSelector(selectUserId);
+  const home = useHomeSummary(homeId);
+  const resource = useResource(useGetMembersQuery({ homeId }));
+  const [openSheet, setOpenSheet] = useState<"invite" | "leave" | null>(null);
+  const [memberToRemove, setMemberToRemove] = useState<Member | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
+  const isOwner = home?.role === "owner";
+
+  // Another member's push token and switches can change without a realtime message.
+  const { refetch } = resource;
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  const footer = isOwner ? (
+    <Button
+      icon="account-plus"
+      label={t("members.invite.action")}
+      onPress={() => setOpenSheet("invite")}
+    />
+  ) : (
+    <Button
+      variant="dangerOutline"
+      label={t("members.leave.action")}
+      onPress={() => setOpenSheet("leave")}
+    />
+  );
+
   return (
-    <ScreenShell placement="tab" title={t("common.tabs.Members")} resource={useDashboard(homeId)} />
+    <ScreenShell
+      placement="tab"
+      title={t("common.tabs.Members")}
+      timezone={home?.timezone}
+      resource={resource}
+      footer={home && footer}
+    >
+      {(members) => (
+        <>
+          {members.some((member) => member.userId === userId && !isReachable(member)) && (
+            <Banner
+              tone="amber"
+              icon="bell-off"
+              message={t("members.unreachableSelf")}
+              detail={t("members.unreachableSelfAdvice")}
+              onPress={() => navigation.navigate("NotificationSettings", { homeId })}
+            />
+          )}
+          <ReachCard members={members} />
+          {isOwner && <PendingInvites home={home} />}
+          <SectionLabel>{t("members.people")}</SectionLabel>
+          {members.map((member) => (
+            <MemberRow
+              key={member.userId}
+              member={member}
+              isCurrentUser={member.userId === userId}
+              onRemove={isOwner && member.role !== "owner" ? setMemberToRemove : undefined}
+            />
+          ))}
+
+          {openSheet === "invite" && <InviteSheet homeId={homeId} onClose={closeSheet} />}
+          {openSheet === "leave" && home && userId && (
+            <LeaveHomeSheet home={home} userId={userId} onClose={closeSheet} />
+          )}
+          {memberToRemove && (
+            <RemoveMemberSheet member={memberToRemove} onClose={() => setMemberToRemove(null)} />
+          )}
+        </>
+      )}
+    </ScreenShell>
   );
 }

@@ -1,7 +1,61 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Button, Columns, EmptyState, IconButton } from "@/design-system";
+import { useDashboard } from "@/screens/hooks/use-homes";
 import type { ScreenProps } from "@/screens/navigation/params";
+import { useOpenHome } from "@/screens/navigation/use-app-navigation";
+import { RemoveSensorSheet } from "@/screens/sensors/remove-sensor-sheet";
+import { RenameSensorSheet } from "@/screens/sensors/rename-sensor-sheet";
+import { SensorDetail } from "@/screens/sensors/sensor-detail";
 import { ScreenShell } from "@/screens/shell/screen-shell";
 
 export function SensorDetailScreen({ route }: ScreenProps<"SensorDetail">): ReactElement {
-  return <ScreenShell title={route.name} />;
+  const { homeId, sensorId } = route.params;
+  const { t } = useTranslation();
+  const openHome = useOpenHome();
+  const resource = useDashboard(homeId);
+  const [sheet, setSheet] = useState<"rename" | "remove" | null>(null);
+  const sensor = resource.data?.sensors.find(({ id }) => id === sensorId);
+  const canEdit = sensor !== undefined && resource.data?.home.role === "owner";
+  const openRename = (): void => setSheet("rename");
+  const closeSheet = (): void => setSheet(null);
+
+  return (
+    <ScreenShell
+      title={sensor?.name ?? t("devices.sensor.title")}
+      action={
+        canEdit && (
+          <IconButton icon="pencil" label={t("devices.sensor.edit")} onPress={openRename} />
+        )
+      }
+      resource={resource}
+      timezone={resource.data?.home.timezone}
+      footer={
+        canEdit && (
+          <Columns>
+            <Button variant="outline" label={t("common.rename")} onPress={openRename} />
+            <Button
+              variant="dangerOutline"
+              label={t("common.remove")}
+              onPress={() => setSheet("remove")}
+            />
+          </Columns>
+        )
+      }
+    >
+      {(dashboard) =>
+        sensor ? (
+          <>
+            <SensorDetail sensor={sensor} dashboard={dashboard} />
+            {sheet === "rename" && <RenameSensorSheet sensor={sensor} onClose={closeSheet} />}
+            {sheet === "remove" && <RemoveSensorSheet sensor={sensor} onClose={closeSheet} />}
+          </>
+        ) : (
+          <EmptyState icon="access-point-off" title={t("devices.sensor.missing")}>
+            <Button label={t("alert.openHome")} onPress={() => openHome(homeId)} />
+          </EmptyState>
+        )
+      }
+    </ScreenShell>
+  );
 }

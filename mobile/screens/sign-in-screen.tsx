@@ -1,13 +1,17 @@
 import { signInSchema } from "@sillwatch/contract";
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { FormPasswordField, FormTextField } from "@/components/form/form-fields";
-import { Banner, Button } from "@/design-system";
+import { StyleSheet, View } from "react-native";
+import { BrandHero, FeatureTiles } from "@/components/auth/brand-hero";
+import { PromptLink } from "@/components/auth/prompt-link";
+import { FormEmailField } from "@/components/form/form-email-field";
+import { FormPasswordField } from "@/components/form/form-fields";
+import { Banner, Button, Frame, layout } from "@/design-system";
 import { useWriteForm } from "@/screens/hooks/use-write-form";
-import { ScreenShell } from "@/screens/shell/screen-shell";
+import type { ScreenProps } from "@/screens/navigation/params";
 import { useSignInMutation } from "@/store/api/account-api";
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">): ReactElement {
   const { t } = useTranslation();
   const [signIn] = useSignInMutation();
   const form = useWriteForm({
@@ -15,30 +19,63 @@ export function SignInScreen(): ReactElement {
     defaultValues: { email: "", password: "" },
     write: signIn,
   });
+  const { setValue } = form;
+  const getEmail = (): string | undefined => form.getValues("email") || undefined;
+
+  useEffect(() => {
+    if (route.params?.email) setValue("email", route.params.email);
+  }, [route.params, setValue]);
 
   return (
-    <ScreenShell
-      placement="root"
-      title={t("common.appName")}
-      footer={<Button label={t("auth.signIn")} busy={form.isSubmitting} onPress={form.submit} />}
-    >
-      <FormTextField
-        control={form.control}
-        name="email"
-        label={t("auth.email")}
-        inputMode="email"
-        autoCapitalize="none"
-        autoComplete="email"
-        onSubmitEditing={() => form.setFocus("password")}
-      />
-      <FormPasswordField
-        control={form.control}
-        name="password"
-        label={t("auth.password")}
-        autoComplete="current-password"
-        onSubmitEditing={form.submit}
-      />
-      {form.errorMessage ? <Banner tone="red" message={form.errorMessage} /> : null}
-    </ScreenShell>
+    <Frame>
+      <View style={[layout.stack, styles.content]}>
+        <BrandHero />
+        <FeatureTiles />
+        <FormEmailField
+          control={form.control}
+          name="email"
+          autoComplete="username"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus("password")}
+        />
+        <View>
+          <FormPasswordField
+            control={form.control}
+            name="password"
+            label={t("auth.password")}
+            autoComplete="current-password"
+            enterKeyHint="go"
+            onSubmitEditing={form.submit}
+          />
+          <View style={styles.forgotLink}>
+            <Button
+              variant="link"
+              label={t("auth.forgotPassword")}
+              onPress={() =>
+                navigation.navigate("MagicCode", { email: getEmail(), reason: "passwordForgotten" })
+              }
+            />
+          </View>
+        </View>
+        {form.errorMessage ? <Banner tone="red" message={form.errorMessage} /> : null}
+        <Button label={t("auth.signIn")} busy={form.isSubmitting} onPress={form.submit} />
+        <Button
+          variant="outline"
+          label={t("auth.magic.request")}
+          onPress={() => navigation.navigate("MagicCode", { email: getEmail() })}
+        />
+        <PromptLink
+          prompt={t("auth.noAccount")}
+          label={t("auth.signUp")}
+          onPress={() => navigation.navigate("SignUp", { email: getEmail() })}
+        />
+      </View>
+    </Frame>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: "center" },
+  forgotLink: { alignItems: "flex-end" },
+});

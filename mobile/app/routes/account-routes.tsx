@@ -34,7 +34,9 @@ export const accountScreens = (
     <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
     <Stack.Screen name="Account" component={AccountScreen} />
     <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
-    <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
   </Stack.Group>
 );
+
+/** Registered with and without a session. */
+export const publicScreens = <Stack.Screen name="EnterInvite" component={EnterInviteScreen} />;

@@ -1,1 +1,73 @@
-export const alert = {};
+export const alert = {
+  title: "Alert",
+  status: {
+    sounding: "Alarm sounding",
+    stopping: "Silence pending",
+    stopOverdue: "Silence not confirmed",
+    ended: "Alarm no longer sounding",
+    none: "No alarm",
+    inactivity: "Watch-over alert",
+  },
+  stopping: "The siren may sound until the gateway confirms.",
+  stopOverdue: "The gateway has not confirmed, so the siren may still be sounding.",
+  sirenStopsIn: "Siren stops in",
+  silence: "Silence alarm",
+  delayed: "Reported late",
+  delayedDetail:
+    "This happened at {{occurredAt}}, but the gateway could only report it at {{receivedAt}}.",
+  advice: {
+    inactivity: "Nothing moved here for {{hours}} h. A call or a visit would tell you more.",
+    unreachable:
+      "Nothing was reported for {{hours}} h, but the equipment was unreachable, so activity is unknown. Please check in.",
+    activityResumed: "Something has moved here again since the inactivity alert.",
+    gatewayOffline:
+      "No alerts arrive while the gateway is offline. Check its power and connection.",
+    lowBattery: "The battery was at {{percent}}%. Replace it soon.",
+  },
+  resolved: {
+    inactivity: "There has been activity since, last at {{time}}",
+    gatewayOffline: "The gateway is back online",
+    sensorLost: "The sensor is reporting again",
+  },
+  strength: "Strength",
+  outOf: " of {{count}}",
+  openings: { door: "Door now", window: "Window now" },
+  notified: "Notified",
+  incident: "In this alarm",
+  deliveries: {
+    title: "Who was notified",
+    push: {
+      pending: "Push sending",
+      sent: "Push sent",
+      failed: "Push failed",
+      disabled: "Push off",
+      unregistered: "No phone registered",
+      unavailable: "Push unavailable",
+    },
+    mail: {
+      pending: "E-mail sending",
+      sent: "E-mail sent",
+      failed: "E-mail failed",
+      disabled: "E-mail off",
+      unregistered: "E-mail unconfirmed",
+      unavailable: "E-mail unavailable",
+    },
+  },
+  review: {
+    action: "Mark reviewed",
+    title: "Review this alert",
+    note: "Note (optional)",
+    noteHint: "Everyone in this home sees it.",
+    reviewed: "Reviewed",
+    byYou: "By you",
+    byUser: "By {{name}}",
+  },
+  next: "Go to",
+  openHome: "Open home",
+  openSensor: "See sensor",
+  openWeather: "See weather and warnings",
+  bar: {
+    moreHomes_one: "and {{count}} more home",
+    moreHomes_other: "and {{count}} more homes",
+  },
+};

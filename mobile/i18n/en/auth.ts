@@ -1,1 +1,51 @@
-export const auth = { signIn: "Sign in", email: "E-mail", password: "Password" };
+export const auth = {
+  tagline: "Know before the window opens.",
+  features: {
+    security: "Guard your home",
+    watchOver: "Watch over family",
+    weather: "Get weather warnings",
+  },
+  signIn: "Sign in",
+  signUp: "Sign up",
+  email: "E-mail",
+  password: "Password",
+  passwordHint: "At least {{count}} characters",
+  forgotPassword: "Forgot password?",
+  noAccount: "New to Sillwatch?",
+  hasAccount: "Already have an account?",
+  displayName: "Your name",
+  displayNameHint: "Optional. The people who share a home with you see it.",
+  magic: {
+    title: "Magic link",
+    forgotTitle: "Forgot password",
+    request: "Mail me a magic link",
+    heading: "Sign in without a password",
+    message:
+      "We'll mail you a link and a code. If the address is new to us, they create an account.",
+    forgotHeading: "Get back in by mail",
+    forgotMessage:
+      "We'll mail you a link and a code. Sign in with either, then set a new password.",
+    hasCode: "I already have a code",
+    linkHeading: "Ready to sign in",
+    linkMessage: "Continue only if this is your address.",
+    setPassword: "Then set a new password",
+    changeAddress: "Use another address",
+  },
+  code: {
+    label: "Code",
+    heading: "Check your mail",
+    message:
+      "Open the link in the mail, or enter its code here. It works once, for {{count}} minutes.",
+    resend: "Send a new code",
+    resent: "A new code is on its way",
+    resentAdvice: "If it doesn't come, look in your spam folder.",
+  },
+  verify: {
+    title: "Confirm e-mail",
+    submit: "Confirm address",
+    linkHeading: "Ready to confirm",
+    reason: "Alerts go by mail only to a confirmed address.",
+    doneHeading: "Address confirmed",
+    doneMessage: "Alarms and other urgent alerts can now reach you by mail.",
+  },
+};

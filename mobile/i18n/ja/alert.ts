@@ -1,3 +1,72 @@
 import type { Translation } from "@/i18n/keys";
 
-export const alert: Translation<"alert"> = {};
+export const alert: Translation<"alert"> = {
+  title: "アラート",
+  status: {
+    sounding: "警報が鳴っています",
+    stopping: "停止の反映待ち",
+    stopOverdue: "停止を確認できません",
+    ended: "警報は止まっています",
+    none: "お知らせ",
+    inactivity: "見守りアラート",
+  },
+  stopping: "ゲートウェイが応答するまで、サイレンが鳴り続けることがあります。",
+  stopOverdue: "ゲートウェイから応答がなく、サイレンが鳴り続けているおそれがあります。",
+  sirenStopsIn: "サイレン停止まで",
+  silence: "警報を止める",
+  delayed: "遅れて受信しました",
+  delayedDetail: "発生は{{occurredAt}}ですが、ゲートウェイから届いたのは{{receivedAt}}です。",
+  advice: {
+    inactivity: "{{hours}}時間動きがありませんでした。電話や訪問で様子を確認してください。",
+    unreachable:
+      "{{hours}}時間報告がありませんでした。機器と通信できないため、動きの有無は不明です。様子を確認してください。",
+    activityResumed: "見守りアラートのあと、再び動きがありました。",
+    gatewayOffline: "オフラインの間、アラートは届きません。電源と通信状況を確認してください。",
+    lowBattery: "電池残量が{{percent}}%になりました。早めに交換してください。",
+  },
+  resolved: {
+    inactivity: "その後、動きがありました（最後の動き {{time}}）",
+    gatewayOffline: "ゲートウェイはオンラインに戻りました",
+    sensorLost: "センサーの応答が戻りました",
+  },
+  strength: "強さ",
+  outOf: " / {{count}}",
+  openings: { door: "現在のドア", window: "現在の窓" },
+  notified: "通知済み",
+  incident: "この警報での検知",
+  deliveries: {
+    title: "通知先",
+    push: {
+      pending: "プッシュ送信中",
+      sent: "プッシュ送信済み",
+      failed: "プッシュ送信失敗",
+      disabled: "プッシュはオフ",
+      unregistered: "端末未登録",
+      unavailable: "プッシュ未対応",
+    },
+    mail: {
+      pending: "メール送信中",
+      sent: "メール送信済み",
+      failed: "メール送信失敗",
+      disabled: "メールはオフ",
+      unregistered: "アドレス未確認",
+      unavailable: "メール未対応",
+    },
+  },
+  review: {
+    action: "確認済みにする",
+    title: "アラートの確認",
+    note: "メモ（任意）",
+    noteHint: "このホームの全員に表示されます。",
+    reviewed: "確認済み",
+    byYou: "あなたが確認",
+    byUser: "{{name}}が確認",
+  },
+  next: "関連する画面",
+  openHome: "ホームを開く",
+  openSensor: "センサーを見る",
+  openWeather: "天気と気象警報を見る",
+  bar: {
+    moreHomes_other: "ほか{{count}}件のホーム",
+  },
+};

@@ -1,3 +1,97 @@
 import type { Translation } from "@/i18n/keys";
 
-export const dashboard: Translation<"dashboard"> = {};
+export const dashboard: Translation<"dashboard"> = {
+  switchHome: "ホームを切り替える",
+  arm: {
+    title: "セキュリティ",
+    toggle: "警戒",
+    disarm: "解除する",
+    pending: "反映待ち",
+    failed: "失敗",
+    since: "{{time}}から",
+    lastKnown: "最後に確認できた状態です",
+    guarding_other: "センサー{{count}}台中{{guardingCount}}台が警戒中",
+    notGuarding: "警報は鳴りません",
+    waiting: "ゲートウェイの応答を待っています。",
+    overdue: "ゲートウェイから応答がありません",
+    overdueAdvice: {
+      armed: "サイレンが鳴らないおそれがあります。電源と通信状況を確認してください。",
+      disarmed: "まだサイレンが鳴るおそれがあります。電源と通信状況を確認してください。",
+    },
+    gatewayError: "ゲートウェイの応答: {{error}}",
+    unguarded: "警戒できるセンサーがありません",
+    unguardedAdvice: "応答なし・未接続・見守り中のセンサーでは警報は鳴りません。",
+    offlineAdvice: {
+      armed: "アラートは届かず、解除もできません。電源を確認してください。",
+      disarmed: "電源を確認してください。警戒にはゲートウェイが必要です。",
+    },
+    setupAdvice: {
+      owner: "ゲートウェイを接続するまで警戒できません。",
+      member: "オーナーがゲートウェイを接続するまで警戒できません。",
+    },
+    finishPairing: "接続を続ける",
+    exitDelay: "外出猶予の残り",
+    entryDetected: "出入口で動きを検知しました",
+    entryDelay: "警報が鳴るまで",
+    readingBack: "ホームの状態を確認しています…",
+    notQueued: "自動では再送されません。接続が戻ってからやり直してください。",
+    notApplied: {
+      armed: "警戒を開始できませんでした。解除中のままです。",
+      disarmed: "解除できませんでした。警戒中のままです。",
+    },
+  },
+  gateway: { seen: "{{age}}", lastSeen: "最終通信 {{time}}" },
+  armAnyway: {
+    title_other: "{{count}}台のセンサーを確認してください",
+    ready: "すべてのセンサーの準備ができました",
+    confirm: "このまま警戒する",
+    problems: {
+      open: "開いています。侵入に気づけないおそれがあります",
+      lost: "応答がないため、警報は鳴りません",
+      pairing: "未接続のため、警報は鳴りません",
+    },
+  },
+  alerts: { title: "未確認のアラート", showAll: "ほか{{count}}件を表示" },
+  notices: {
+    denied: "アラートが届きません",
+    deniedDetail: "Sillwatchの通知がオフになっています。端末の設定で許可してください。",
+    openSettings: "設定を開く",
+    failed: "アラートが届かないおそれがあります",
+    failedDetail: "この端末を通知先として登録できませんでした。",
+    noSender: "このサーバーはプッシュ通知に未対応です",
+    unsupported: "ブラウザーにはプッシュ通知が届きません",
+    mailOnly: "アプリを閉じている間、アラートはメールでのみ届きます。",
+    unsupportedDetail:
+      "このページを閉じている間は、メールかスマートフォンのアプリをご利用ください。",
+    unverified: "メールアドレスを確認してください",
+    unverifiedDetail: "確認が済むまで、アラートはメールで届きません。",
+  },
+  sensors: {
+    title: "センサー",
+    empty: {
+      owner: "センサーがまだありません。守りたい窓やドアごとに追加しましょう。",
+      member: "センサーがまだありません。オーナーが追加できます。",
+    },
+    needsGateway: "ゲートウェイを接続すると、センサーを追加できます。",
+  },
+  watchOver: {
+    active: "最後の動き {{age}}",
+    noActivityYet: "まだ動きがありません",
+    quiet: "{{duration}}動きがありません",
+    alertAt: "動きがなければ{{time}}に通知",
+    noAlerts: "通知は届きません",
+  },
+  weather: {
+    title: "天気",
+    today: "今日は{{condition}}",
+    off: "天気は表示されません",
+    noSource: "このサーバーには天気の取得元がないため、気象警報も届きません。",
+    noPosition: "ホームの位置を設定すると、天気と気象警報が届きます。",
+    waiting: "天気は未取得です",
+    waitingDetail: "最初の更新後に表示されます。",
+    stale: "天気を更新できていません",
+    staleDetail: "最終更新は{{age}}です。新しい気象警報が届いていないおそれがあります。",
+    warning: "{{headline}}（{{time}}まで）",
+    moreWarnings_other: "ほか{{count}}件",
+  },
+};

@@ -1,5 +1,6 @@
 import { DEFAULT_LANGUAGE, LANGUAGES } from "@sillwatch/contract";
-import { createURL, openSettings } from "expo-linking";
+import Constants from "expo-constants";
+import { createURL, openSettings, openURL } from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { AppState, Platform } from "react-native";
@@ -8,10 +9,14 @@ import type { DeviceLocale, System } from "@/domain/ports/System";
 export function createSystem(): System {
   void SplashScreen.preventAutoHideAsync();
   return {
+    appVersion: Constants.expoConfig?.version ?? "",
     getLocale,
     getLinkPrefix: () => createURL(""),
     onForegroundChange,
     openSettings: Platform.OS === "web" ? null : openSettings,
+    async openUrl(url): Promise<void> {
+      await openURL(url);
+    },
     hideSplashScreen: SplashScreen.hide,
   };
 }

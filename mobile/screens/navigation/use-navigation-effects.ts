@@ -10,7 +10,7 @@ import { getRouteHomeId, type RootParams } from "@/screens/navigation/params";
 import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { purgeHomeQueries } from "@/store/listeners/home-removal";
 import { selectRemovedHomeIds } from "@/store/slices/removed-homes-slice";
-import { passwordOffered, selectIsPasswordOfferDue } from "@/store/slices/session-slice";
+import { passwordOffered, selectPasswordOffer } from "@/store/slices/session-slice";
 
 type RootNavigation = NavigationContainerRef<RootParams>;
 
@@ -36,12 +36,12 @@ function usePushTaps(navigation: RootNavigation, isEnabled: boolean): void {
 
 function usePasswordOffer(navigation: RootNavigation, isEnabled: boolean): void {
   const dispatch = useAppDispatch();
-  const isOfferDue = useAppSelector(selectIsPasswordOfferDue);
+  const reason = useAppSelector(selectPasswordOffer);
   useEffect(() => {
-    if (!isEnabled || !isOfferDue) return;
+    if (!isEnabled || !reason) return;
     dispatch(passwordOffered());
-    navigation.navigate("ChangePassword", { reason: "passwordCleared" });
-  }, [navigation, isEnabled, isOfferDue, dispatch]);
+    navigation.navigate("ChangePassword", { reason });
+  }, [navigation, isEnabled, reason, dispatch]);
 }
 
 function useRemovedHomeExit(navigation: RootNavigation, state?: NavigationState): void {

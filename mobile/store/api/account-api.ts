@@ -19,8 +19,16 @@ export const accountApi = api.injectEndpoints({
       query: (args) => ({ route: "POST /auth/magic", args }),
       onQueryStarted: startSession,
     }),
-    verifyEmail: build.mutation({ ...defineRoute("POST /auth/verify"), onQueryStarted: storeUser }),
-    resendVerification: build.mutation(defineRoute("POST /auth/verify/resend")),
+    // These two are refused if another device confirmed the address, so they refetch the user.
+    verifyEmail: build.mutation({
+      ...defineRoute("POST /auth/verify"),
+      invalidatesTags: ["User", "Members"],
+      onQueryStarted: storeUser,
+    }),
+    resendVerification: build.mutation({
+      ...defineRoute("POST /auth/verify/resend"),
+      invalidatesTags: ["User"],
+    }),
     signOutEverywhere: build.mutation({
       ...defineRoute("POST /auth/logout-all"),
       onQueryStarted: endSession,

@@ -45,5 +45,4 @@ export const {
   useGetNotificationPreferencesQuery,
   useUpdateNotificationPreferencesMutation,
   useSendTestAlertMutation,
-  useGetTestAlertQuery,
 } = notificationsApi;

@@ -1,11 +1,14 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Session, User } from "@sillwatch/contract";
 
+/** A magic sign-in ended the earlier password, or the user asked to replace it. */
+export type PasswordOffer = "passwordCleared" | "passwordReset";
+
 export type SessionState = {
   token: string | null;
   user: User | null;
-  /** True from a magic sign-in that ended an earlier password until the user is offered a new one. */
-  isPasswordOfferDue: boolean;
+  /** Set from a magic sign-in until the screen that offers a new password opens. */
+  passwordOffer: PasswordOffer | null;
   /** Tokens signed out on this device that the server has not yet confirmed as ended. */
   tokensToRevoke: string[];
 };
@@ -13,7 +16,7 @@ export type SessionState = {
 const initialState: SessionState = {
   token: null,
   user: null,
-  isPasswordOfferDue: false,
+  passwordOffer: null,
   tokensToRevoke: [],
 };
 
@@ -24,7 +27,7 @@ export const sessionSlice = createSlice({
     sessionStarted(state, { payload }: PayloadAction<Session>): void {
       state.token = payload.token;
       state.user = payload.user;
-      state.isPasswordOfferDue = payload.passwordCleared;
+      if (payload.passwordCleared) state.passwordOffer = "passwordCleared";
     },
     sessionEnded(state): SessionState {
       return { ...initialState, tokensToRevoke: state.tokensToRevoke };
@@ -32,8 +35,11 @@ export const sessionSlice = createSlice({
     userReceived(state, { payload }: PayloadAction<User>): void {
       if (state.user?.id === payload.id) Object.assign(state.user, payload);
     },
+    passwordResetRequested(state): void {
+      state.passwordOffer = "passwordReset";
+    },
     passwordOffered(state): void {
-      state.isPasswordOfferDue = false;
+      state.passwordOffer = null;
     },
     revocationRequested(state, { payload: tokens }: PayloadAction<string[]>): void {
       state.tokensToRevoke.push(...tokens);
@@ -47,7 +53,7 @@ export const sessionSlice = createSlice({
     selectUser: (state): User | null => state.user,
     selectUserId: (state): string | undefined => state.user?.id,
     selectIsSignedIn: (state): boolean => state.token !== null,
-    selectIsPasswordOfferDue: (state): boolean => state.isPasswordOfferDue,
+    selectPasswordOffer: (state): PasswordOffer | null => state.passwordOffer,
   },
 });
 
@@ -55,10 +61,11 @@ export const {
   sessionStarted,
   sessionEnded,
   userReceived,
+  passwordResetRequested,
   passwordOffered,
   revocationRequested,
   tokenRevoked,
 } = sessionSlice.actions;
 
-export const { selectToken, selectUser, selectUserId, selectIsSignedIn, selectIsPasswordOfferDue } =
+export const { selectToken, selectUser, selectUserId, selectIsSignedIn, selectPasswordOffer } =
   sessionSlice.selectors;

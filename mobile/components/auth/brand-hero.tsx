@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { Columns, Icon, Logo, layout, RADII, SPACING, Surface, Text } from "@/design-system";
+
+const FEATURES = [
+  { name: "security", icon: "shield-check", tone: "green" },
+  { name: "watchOver", icon: "human-cane", tone: "sand" },
+  { name: "weather", icon: "weather-pouring", tone: "teal" },
+] as const;
+
+/** On a smaller screen the tiles would push the form out of view. */
+const MIN_SIZE_FOR_TILES = { width: 360, height: 780 };
+
+export function BrandHero(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[layout.row, styles.brand]}>
+      <Logo size={64} />
+      <View style={layout.fill}>
+        <Text variant="figureLarge" headingLevel={1}>
+          {t("common.appName")}
+        </Text>
+        <Text variant="bodyMedium" color="muted">
+          {t("auth.tagline")}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function FeatureTiles(): ReactElement | null {
+  const { t } = useTranslation();
+  const { width, height, fontScale } = useWindowDimensions();
+  const hasRoom =
+    width / fontScale >= MIN_SIZE_FOR_TILES.width &&
+    height / fontScale >= MIN_SIZE_FOR_TILES.height;
+  if (!hasRoom) return null;
+
+  return (
+    <Columns minColumnWidth={96}>
+      {FEATURES.map(({ name, icon, tone }) => (
+        <Surface key={name} tone={tone} style={styles.tile}>
+          <Icon name={icon} size={30} />
+          <Text variant="chip">{t(`auth.features.${name}`)}</Text>
+        </Surface>
+      ))}
+    </Columns>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { gap: SPACING.row, paddingVertical: SPACING.small },
+  tile: { flexGrow: 1, gap: SPACING.hero, padding: 12, borderRadius: RADII.card },
+});

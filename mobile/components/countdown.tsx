@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { layout, ProgressBar, Text, type TextVariant, type Tone } from "@/design-system";
+import { formatCountdown } from "@/i18n/TimeFormat";
+
+type CountdownProps = {
+  label: string;
+  labelVariant?: TextVariant;
+  remainingMs: number;
+  totalMs: number;
+  tone?: Tone;
+};
+
+export function Countdown({
+  label,
+  labelVariant = "mono",
+  remainingMs,
+  totalMs,
+  tone,
+}: CountdownProps): ReactElement {
+  return (
+    <>
+      <View accessible role="timer" style={layout.row}>
+        <Text variant={labelVariant} style={layout.fill}>
+          {label}
+        </Text>
+        <Text variant="countdown">{formatCountdown(remainingMs)}</Text>
+      </View>
+      <ProgressBar label={label} fraction={remainingMs / Math.max(totalMs, 1)} tone={tone} />
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { Member } from "@sillwatch/contract";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { getChannelsKey, isReachable } from "@/components/members/member-view";
+import { IconButton, IconText, ListRow } from "@/design-system";
+import { joinTexts, type TextRef } from "@/i18n/keys";
+
+type MemberRowProps = {
+  member: Member;
+  isCurrentUser: boolean;
+  /** Omitted when the viewer may not remove `member`. */
+  onRemove?: (member: Member) => void;
+};
+
+export const MemberRow = memo(function MemberRow({
+  member,
+  isCurrentUser,
+  onRemove,
+}: MemberRowProps): ReactElement {
+  const { t } = useTranslation();
+  const canBeReached = isReachable(member);
+  const facts: TextRef[] = [{ key: `common.roles.${member.role}` }];
+  if (isCurrentUser) facts.push({ key: "members.you" });
+
+  return (
+    <ListRow
+      striped={!canBeReached}
+      icon={member.role === "owner" ? "crown" : "account"}
+      iconTone={canBeReached ? "quiet" : "red"}
+      title={member.displayName}
+      subline={joinTexts(t, facts)}
+      description={member.email}
+      accessory={
+        onRemove && (
+          <IconButton
+            icon="account-remove"
+            label={t("members.remove.label", { name: member.displayName })}
+            onPress={() => onRemove(member)}
+          />
+        )
+      }
+    >
+      <IconText
+        icon={canBeReached ? "bell-check" : "bell-off"}
+        color={canBeReached ? "text" : "red"}
+      >
+        {t(getChannelsKey(member.reachableBy))}
+      </IconText>
+    </ListRow>
+  );
+});

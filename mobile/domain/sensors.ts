@@ -1,0 +1,42 @@
+import type { Sensor } from "@sillwatch/contract";
+
+export type SignalQuality = "good" | "fair" | "weak" | "unknown";
+export type ArmProblem = { sensor: Sensor; kind: "open" | "lost" | "pairing" };
+export type WalkTestResult = "passed" | "tooWeak" | "waiting";
+
+const MIN_GOOD_RSSI_DBM = -70;
+const MIN_FAIR_RSSI_DBM = -85;
+const DOOR_NAME = /\bdoor\b|ドア|玄関|扉|勝手口/i;
+
+export function getSignalQuality(rssi: number | null): SignalQuality {
+  if (rssi === null) return "unknown";
+  if (rssi >= MIN_GOOD_RSSI_DBM) return "good";
+  return rssi >= MIN_FAIR_RSSI_DBM ? "fair" : "weak";
+}
+
+/** Selects icons and labels only: the hardware is the same on doors and windows. */
+export function getOpeningKind({ entryDoor, name }: Sensor): "door" | "window" {
+  return entryDoor || DOOR_NAME.test(name) ? "door" : "window";
+}
+
+export function isSensorReachable({ status }: Sensor): boolean {
+  return status !== "lost" && status !== "pairing";
+}
+
+/** Returns the security sensors that would leave a gap if the home were armed now. */
+export function findArmProblems(sensors: Sensor[]): ArmProblem[] {
+  return sensors.flatMap((sensor): ArmProblem[] => {
+    const { status, watchOver, isOpen } = sensor;
+    if (watchOver) return [];
+    if (status === "lost" || status === "pairing") return [{ sensor, kind: status }];
+    return isOpen ? [{ sensor, kind: "open" }] : [];
+  });
+}
+
+/** A reading below the threshold moves `lastLevelAt` but not `lastActivityAt`. */
+export function getWalkTestResult(sensor: Sensor, startedAt: string): WalkTestResult {
+  const isDuringTest = (time: string | null): boolean =>
+    time !== null && Date.parse(time) >= Date.parse(startedAt);
+  if (isDuringTest(sensor.lastActivityAt)) return "passed";
+  return isDuringTest(sensor.lastLevelAt) ? "tooWeak" : "waiting";
+}

@@ -1,0 +1,41 @@
+import type { Sensor } from "@sillwatch/contract";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { usePorts } from "@/composition/PortsProvider";
+import { ConfirmSheet } from "@/design-system";
+import { useWrite } from "@/screens/hooks/use-write";
+import { useGoBack } from "@/screens/navigation/use-app-navigation";
+import { useRemoveSensorMutation } from "@/store/api/devices-api";
+
+type RemoveSensorSheetProps = { sensor: Sensor; onClose: () => void };
+
+export function RemoveSensorSheet({ sensor, onClose }: RemoveSensorSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const { toast } = usePorts();
+  const goBack = useGoBack();
+  const remove = useWrite(useRemoveSensorMutation(), { showsToast: false });
+
+  async function removeSensor(): Promise<void> {
+    const outcome = await remove.run({ sensorId: sensor.id });
+    if (outcome.kind !== "accepted") return;
+    onClose();
+    goBack();
+    toast.show(t("devices.sensor.removed"));
+  }
+
+  return (
+    <ConfirmSheet
+      visible
+      destructive
+      title={t("devices.sensor.removeTitle", { name: sensor.name })}
+      message={t("devices.sensor.removeMessage")}
+      confirmLabel={t("devices.sensor.removeConfirm")}
+      cancelLabel={t("common.cancel")}
+      closeLabel={t("common.close")}
+      busy={remove.isPending}
+      error={remove.errorMessage}
+      onConfirm={removeSensor}
+      onClose={onClose}
+    />
+  );
+}
