@@ -160,3 +160,16 @@ test("the dashboard says when the server has no weather source", async () => {
     capabilities: { weather: false },
   });
 });
+
+test("a source whose watch throws is still fetched", async () => {
+  const server = await startTestServer();
+  server.weather.watch = () => {
+    throw new Error("Subscription failure");
+  };
+  await server.restart();
+
+  const { home } = await createHome(server);
+  await server.sweep();
+
+  expect((await home.getDashboard()).weather).not.toBeNull();
+});

@@ -1,4 +1,4 @@
-import { sql } from "kysely";
+import { type RawBuilder, sql } from "kysely";
 import type { EpochMs } from "../../../domain/time";
 import type { Database } from "../database";
 import { type EventRow, selectEvents } from "./events";
@@ -18,11 +18,7 @@ export function listUnreviewedAlerts(
   homeId: string,
   limit: number,
 ): Promise<EventRow[]> {
-  return selectEvents(database)
-    .where("homeId", "=", homeId)
-    .where(IS_UNREVIEWED_ALERT)
-    .limit(limit)
-    .execute();
+  return listNewestEvents(database, sql`home_id = ${homeId} and ${IS_UNREVIEWED_ALERT}`, limit);
 }
 
 export function listIncidentEvents(
@@ -30,7 +26,7 @@ export function listIncidentEvents(
   incidentId: string,
   limit: number,
 ): Promise<EventRow[]> {
-  return selectEvents(database).where("incidentId", "=", incidentId).limit(limit).execute();
+  return listNewestEvents(database, sql`incident_id = ${incidentId}`, limit);
 }
 
 /**
@@ -56,4 +52,15 @@ export async function saveReview(
     .returning("id")
     .execute();
   return rows.map((row) => row.id);
+}
+
+/** Takes the ids from the index alone. Asked for whole rows, PostgreSQL may sort every match. */
+function listNewestEvents(
+  database: Database,
+  condition: RawBuilder<boolean>,
+  limit: number,
+): Promise<EventRow[]> {
+  const newestIds = sql<string>`any(array(
+    select id from events where ${condition} order by occurred_at desc, id desc limit ${limit}))`;
+  return selectEvents(database).where("id", "=", newestIds).execute();
 }
