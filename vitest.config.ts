@@ -19,7 +19,9 @@ export default defineConfig({
         test: {
           name: "integration",
           include: ["test/**/*.test.ts"],
-          globalSetup: "test/harness/global-setup.ts",
+          // A worker loads the server's modules once, and reuses its database.
+          isolate: false,
+          globalSetup: ["test/harness/global-setup.ts", "test/harness/process/build-setup.ts"],
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },

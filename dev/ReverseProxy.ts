@@ -19,6 +19,8 @@ export class ReverseProxy {
 
   private constructor(private readonly webAppUrl: string) {
     const proxy = createProxyServer();
+    // Without a listener the proxy throws, for example when a page reload resets a connection.
+    proxy.on("error", () => {});
     this.httpServer.on("request", (request, response) => {
       proxy.web(request, response, this.routeRequest(request), () => response.destroy());
     });

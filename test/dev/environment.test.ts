@@ -43,10 +43,12 @@ test("the protocol's example message raises an alarm in the armed sample home", 
   expect((await getDashboard()).gateway?.sirenActive).toBe(true);
 });
 
-test("skipping six hours raises the watch-over alert and keeps the gateway online", async () => {
+test("skipping an hour raises the watch-over alert and keeps the gateway online", async () => {
   const { workbench, getDashboard, owner, homeId } = await startOn();
+  const [{ id: sensorId }] = (await getDashboard()).sensors.filter(({ watchOver }) => watchOver);
+  await owner.call("PATCH /sensors/:sensorId", { sensorId, watchOverHours: 1 });
 
-  await workbench.send("POST", "/api/clock/360");
+  await workbench.send("POST", "/api/clock/60");
 
   expect((await getDashboard()).alerts).toMatchObject([{ type: "inactivity" }]);
   const query = { homeId, type: "gatewayOffline" } as const;

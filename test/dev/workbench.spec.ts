@@ -60,7 +60,7 @@ test("a click on a push starts the app at its alert", async ({ page, context, en
   await page.getByRole("article", { name: "Balcony window" }).getByText("Strike").click();
 
   const launch = context.waitForEvent("page");
-  await page.getByRole("link", { name: "Balcony window" }).click();
+  await page.getByRole("link", { name: /Balcony window.*owner@example.com/ }).click();
 
   await expect(await launch).toHaveURL(/\/app\/alerts\/[\w-]+/);
 });

@@ -7,7 +7,8 @@ import { FixedWeatherSource } from "../../dev/stand-ins/FixedWeatherSource";
 import type { StandInGateway } from "../../dev/stand-ins/gateway/StandInGateway";
 import { Mailbox } from "../../dev/stand-ins/Mailbox";
 import { RecordingPushSender } from "../../dev/stand-ins/RecordingPushSender";
-import { createMigratedDatabase, type TestDatabase } from "./databases";
+import { type DatabaseLease, leaseDatabase } from "./database-leases";
+import type { TestDatabase } from "./databases";
 import { waitForJobs } from "./wait";
 
 /** Monday, 10:00 in Asia/Tokyo. */
@@ -20,7 +21,7 @@ export type TestServerOptions = {
   clock?: AdjustableClock;
   /** Replaces the stand-in adapters; `() => ({})` starts the server with none. */
   adapters?: Parameters<typeof startServer>[0]["adapters"];
-  /** A database to use, and not to drop, in place of a new one. */
+  /** A database to use, and to leave as it is. A test that changes the schema needs its own. */
   database?: TestDatabase;
   /** Makes each stand-in gateway long-poll and acknowledge by itself, with no call of `sync`. */
   autoStartGateways?: boolean;
@@ -41,14 +42,17 @@ export class TestServer {
     readonly database: TestDatabase,
     readonly mailbox: Mailbox,
     private readonly options: TestServerOptions,
+    private releaseDatabase: DatabaseLease["release"] | null,
   ) {
     this.clock = options.clock ?? new FrozenClock(Date.parse(START_TIME));
     this.weather = new FixedWeatherSource(this.clock);
   }
 
   static async start(options: TestServerOptions = {}): Promise<TestServer> {
-    const database = options.database ?? (await createMigratedDatabase());
-    const server = new TestServer(database, await Mailbox.start(), options);
+    const { database, release } = options.database
+      ? { database: options.database, release: null }
+      : await leaseDatabase();
+    const server = new TestServer(database, await Mailbox.start(), options, release);
     try {
       await server.restart();
     } catch (error) {
@@ -128,6 +132,8 @@ export class TestServer {
     await Promise.all(this.gateways.map((gateway) => gateway.stop()));
     await this.stop();
     await this.mailbox.close();
-    if (!this.options.database) await this.database.drop();
+    const { releaseDatabase } = this;
+    this.releaseDatabase = null;
+    await releaseDatabase?.();
   }
 }

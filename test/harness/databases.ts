@@ -4,6 +4,9 @@ import { getDatabaseUrl, runMaintenanceQuery, runQuery } from "../../dev/databas
 /** Carries the prefix of this run's database names from the global setup to the workers. */
 const RUN_PREFIX_VARIABLE = "SILLWATCH_TEST_DATABASE_PREFIX";
 
+/** Each DROP DATABASE waits for a checkpoint, and concurrent ones share it. */
+const DROP_BATCH_SIZE = 10;
+
 export type TestDatabase = {
   name: string;
   url: string;
@@ -38,7 +41,10 @@ export async function dropRunDatabases(): Promise<void> {
     "select datname from pg_database where starts_with(datname, $1)",
     [getRunPrefix()],
   );
-  for (const { datname } of databases) await dropDatabase(datname);
+  while (databases.length > 0) {
+    const batch = databases.splice(0, DROP_BATCH_SIZE);
+    await Promise.all(batch.map(({ datname }) => dropDatabase(datname)));
+  }
 }
 
 export async function dropDatabase(name: string): Promise<void> {

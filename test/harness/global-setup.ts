@@ -1,13 +1,12 @@
+import { migrateDatabase } from "../../server/infrastructure/postgres/migrate";
 import { createTemplateDatabase, dropRunDatabases, startDatabaseRun } from "./databases";
-import { TestServer } from "./TestServer";
 
 /** Migrates this run's template database, and returns the teardown that drops all its databases. */
 export default async function setUpDatabases(): Promise<() => Promise<void>> {
   startDatabaseRun();
   const database = await createTemplateDatabase();
   try {
-    const server = await TestServer.start({ database });
-    await server.close();
+    await migrateDatabase(database.url);
   } catch (error) {
     await database.drop();
     throw error;

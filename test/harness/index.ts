@@ -4,7 +4,7 @@ import { TestServer, type TestServerOptions } from "./TestServer";
 
 export * from "./backend";
 
-/** Starts a server that is closed, and its database dropped, when the current test ends. */
+/** Starts a server that is closed when the current test ends. */
 export async function startTestServer(options?: TestServerOptions): Promise<TestServer> {
   const server = await TestServer.start(options);
   onTestFinished(() => server.close());

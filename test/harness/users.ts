@@ -11,7 +11,7 @@ export type SignUpOptions = {
   /** Defaults to a unique address. */
   email?: string;
   language?: Language;
-  /** Defaults to true. A user without a push token is sent no push. */
+  /** Defaults to true. */
   hasPushToken?: boolean;
   /** Defaults to false. Alert mail goes only to confirmed addresses. */
   isEmailVerified?: boolean;

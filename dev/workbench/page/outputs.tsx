@@ -27,7 +27,7 @@ export function Outputs({ snapshot }: { snapshot: Snapshot }): ReactElement {
           >
             <strong>{payload.title}</strong>
             <span>{payload.body}</span>
-            <span className="mono muted">To {recipients.join(", ")} · click to tap it</span>
+            <span className="mono muted">To {recipients.join(", ")} · opens the app</span>
           </NewTabLink>
         ))}
       </Section>
