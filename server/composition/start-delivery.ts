@@ -2,7 +2,7 @@ import type { Task } from "graphile-worker";
 import { JobRunner } from "../infrastructure/jobs/JobRunner";
 import { getJobAttempt, type JobAttempt } from "../infrastructure/jobs/job-spec";
 import { MAIL_TASKS, NOTICE_TASKS } from "../infrastructure/jobs/notice-jobs";
-import type { WorkerPoolSpec } from "../infrastructure/jobs/WorkerGroup";
+import type { WorkerPoolSpec } from "../infrastructure/jobs/worker-pool";
 import { Mailer, SMTP_CONNECTION_COUNT } from "../infrastructure/mail/Mailer";
 import { createDatabase } from "../infrastructure/postgres/database";
 import type { ServiceContext } from "../services/context";
@@ -35,7 +35,8 @@ export async function startDelivery(
   const runner = new JobRunner({
     databaseUrl,
     log: context.log,
-    createSpecs: (pool) => createSpecs({ ...sharedContext, pool, database: createDatabase(pool) }),
+    createSpecs: (pool, abortSignal) =>
+      createSpecs({ ...sharedContext, pool, abortSignal, database: createDatabase(pool) }),
   });
   return {
     async close() {
@@ -66,5 +67,5 @@ function createSpecs(context: DeliveryContext): WorkerPoolSpec[] {
 }
 
 function createTask<Payload>(context: DeliveryContext, handle: TaskHandler<Payload>): Task {
-  return (payload, helpers) => handle(context, payload as Payload, getJobAttempt(helpers));
+  return (payload, helpers) => handle(context, payload as Payload, getJobAttempt(helpers.job));
 }

@@ -1,5 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "@sillwatch/contract";
-import { describe, expect, test, vi } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
+import { createPool } from "../../server/infrastructure/postgres/pool";
+import { readRecipients } from "../../server/infrastructure/postgres/queries/recipients";
 import { createHome, setUpHome, signUp, startTestServer } from "../harness";
 import { getOwnerPushes, setUpArmedHome } from "./alarm-helpers";
 import {
@@ -147,4 +149,20 @@ describe("the record of who was notified", () => {
     const query = "select from deliveries where alert_id = $1";
     expect(await fixture.server.database.query(query, [alarm.id])).toEqual([]);
   });
+});
+
+test("a recipients query that was planned on small tables stays a lookup once they grow", async () => {
+  const { server, homeId } = await setUpHome({ memberCount: 2 });
+  const pool = createPool(server.database.url, {
+    max: 1,
+    options: "-c plan_cache_mode=force_generic_plan",
+  });
+  onTestFinished(() => pool.end());
+  await readRecipients(pool, [homeId]);
+  await pool.query(`insert into users (id, email, display_name, language, created_at)
+    select gen_random_uuid(), 'bulk' || number || '@example.com', 'User', 'en', 0
+    from generate_series(1, 5000) as number`);
+
+  const { rows } = await pool.query(`explain execute "readRecipients"('{${homeId}}')`);
+  expect(JSON.stringify(rows)).not.toContain("Seq Scan");
 });

@@ -43,22 +43,23 @@ test("a job stays with its live runner, and moves to another once that one is si
   expect(await measureDurationMs(() => waitForCalls(otherTask, 1))).toBeLessThan(8_000);
 });
 
-test("a job interrupted by a database outage runs again within seconds of recovery", async () => {
+test("running and prefetched jobs all run within seconds of a database outage's end", async () => {
   const database = await setUpDatabase();
-  const task = vi.fn().mockImplementationOnce(async () => {
-    await runMaintenanceQuery(`alter database ${database.name} allow_connections false`);
-    await runMaintenanceQuery(
-      "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1",
-      [database.name],
-    );
-  });
-  await addJob(database);
+  const jobCount = 10;
+  const task = vi.fn(() => sleep(3_000));
+  for (let index = 0; index < jobCount; index += 1) await addJob(database);
   startRunner(database, task);
-  await waitForCalls(task, 1);
+  await waitForCalls(task, 2);
+  await runMaintenanceQuery(`alter database ${database.name} allow_connections false`);
+  await runMaintenanceQuery(
+    "select pg_terminate_backend(pid) from pg_stat_activity where datname = $1",
+    [database.name],
+  );
   await sleep(4_000);
+  task.mockClear().mockResolvedValue();
   await runMaintenanceQuery(`alter database ${database.name} allow_connections true`);
 
-  expect(await measureDurationMs(() => waitForCalls(task, 2))).toBeLessThan(5_000);
+  expect(await measureDurationMs(() => waitForCalls(task, jobCount))).toBeLessThan(5_000);
 });
 
 test("a job that keeps throwing is retried without exponential backoff", async () => {

@@ -1,4 +1,4 @@
-import type { JobHelpers } from "graphile-worker";
+import type { Job } from "graphile-worker";
 
 /** Lower values run first, so a backlog of retries or routine mail delays no new alarm. */
 export const JOB_PRIORITIES = { urgent: 0, urgentRetry: 1, routine: 2, routineRetry: 3 };
@@ -19,17 +19,12 @@ export type RetryState = {
   queuedAt: number;
 };
 
-export type JobAttempt = RetryState & {
-  jobId: string;
-  task: string;
-  /** Aborts when the workers are closing. */
-  abortSignal: AbortSignal;
-};
+export type JobAttempt = RetryState & { jobId: string; task: string };
 
-export function getJobAttempt({ job, abortSignal }: JobHelpers): JobAttempt {
+export function getJobAttempt(job: Job): JobAttempt {
   const { retryCount = 0, queuedAt = job.created_at.getTime() } =
     job.payload as Partial<RetryState>;
-  return { jobId: job.id, task: job.task_identifier, retryCount, queuedAt, abortSignal };
+  return { jobId: job.id, task: job.task_identifier, retryCount, queuedAt };
 }
 
 /** A retry is a new job, because graphile-worker's own backoff cannot be capped. */

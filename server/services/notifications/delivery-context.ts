@@ -5,6 +5,8 @@ import type { PushDispatcher } from "./PushDispatcher";
 
 /** What every job is given. `pool` and `database` are the workers' own connections. */
 export type DeliveryContext = ServiceContext & {
+  /** Aborts when the workers are closing. */
+  abortSignal: AbortSignal;
   mailer: Mailer;
   pushDispatcher: PushDispatcher;
   deliveryMetrics: DeliveryMetrics;

@@ -52,7 +52,7 @@ export async function sendNoticeMail(
 
   const { clock, publicUrl } = context;
   const content = buildNoticeMailContent(notice, recipient.language, clock.now(), publicUrl);
-  const outcome = await sendMail(context, recipient.verifiedEmail, content, attempt);
+  const outcome = await sendMail(context, recipient.verifiedEmail, content);
   await recordResults(context, [{ ...delivery, status: outcome === "sent" ? "sent" : "failed" }]);
   if (outcome === "failed" && isRetryable(notice.event, clock.now())) {
     await queueRetry(context, payload, attempt, { isUrgent: isUrgent(notice.event) });
@@ -67,15 +67,14 @@ export async function sendAccountMail(
   if (context.clock.now() >= mail.expiresAt) return;
 
   const content = buildAccountMailContent(mail, context.publicUrl);
-  const outcome = await sendMail(context, mail.to, content, attempt);
+  const outcome = await sendMail(context, mail.to, content);
   if (outcome === "failed") await queueRetry(context, { mail }, attempt, { isUrgent: true });
 }
 
 async function sendMail(
-  { mailer, deliveryMetrics, log }: DeliveryContext,
+  { mailer, deliveryMetrics, log, abortSignal }: DeliveryContext,
   address: string,
   content: MailContent,
-  { abortSignal }: JobAttempt,
 ): Promise<MailOutcome> {
   let outcome: MailOutcome = "sent";
   try {

@@ -29,7 +29,7 @@ const SAVE_DELIVERIES_SQL = `
     )
     on conflict (alert_id, user_id, channel) do update set status = excluded.status
     where ${buildRankSql("excluded.status")} > ${buildRankSql("deliveries.status")}
-      or ($2 and deliveries.status in ('pending', 'failed'))
+      or ($2 and excluded.status <> 'pending' and deliveries.status in ('pending', 'failed'))
     returning alert_id as "alertId", user_id as "userId"
   )
   select count(${ADD_JOB_SQL}) from input

@@ -1,19 +1,19 @@
 import type pg from "pg";
 import type { Recipient } from "../../../domain/notifications/recipient";
 
-/** `offset 0` keeps each home an index lookup, whatever the table sizes were at planning time. */
+/** `offset 0` keeps each join a lookup by key, whatever the table sizes were at planning time. */
 const RECIPIENTS_SQL = `
-  select recipient.* from unnest($1::uuid[]) as home (id), lateral (
-    select home_id as "homeId", user_id as "userId", language,
-      case when email_verified_at is not null then email end as "verifiedEmail",
-      (select true from push_tokens where user_id = users.id limit 1) is true as "hasPushToken",
-      coalesce(push, '{}') as push, coalesce(mail, '{}') as mail
-    from memberships
-    join users on users.id = user_id
-    left join notification_preferences using (home_id, user_id)
-    where home_id = home.id
-    offset 0
-  ) as recipient`;
+  select home.id as "homeId", member.id as "userId", language,
+    case when email_verified_at is not null then email end as "verifiedEmail",
+    (select true from push_tokens where user_id = member.id limit 1) is true as "hasPushToken",
+    coalesce(push, '{}') as push, coalesce(mail, '{}') as mail
+  from unnest($1::uuid[]) as home (id)
+  cross join lateral (select user_id as id from memberships where home_id = home.id offset 0) as member
+  cross join lateral (select * from users where id = member.id offset 0) as account
+  left join lateral (
+    select push, mail from notification_preferences
+    where home_id = home.id and user_id = member.id offset 0
+  ) as overrides on true`;
 
 /** Maps each of `homeIds` to its current members. */
 export async function readRecipients(
