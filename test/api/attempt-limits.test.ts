@@ -119,9 +119,10 @@ describe("the failure counter", () => {
     const { email } = await signUp(server);
 
     await server.database.query("alter table users rename to unavailable_users");
-    expect(await failSignIns(server, email, 11)).toEqual({ 500: 11 });
+    const counts = await failSignIns(server, email, 11);
     await server.database.query("alter table unavailable_users rename to users");
 
+    expect(counts).toEqual({ 500: 11 });
     expect(await requestSignIn(server, email, TEST_PASSWORD)).toMatchObject({ status: 200 });
   });
 
