@@ -1,4 +1,11 @@
-import { type Alert, type Home, type HomeEvent, SECOND_MS } from "@sillwatch/contract";
+import {
+  type Alert,
+  type Dashboard,
+  type DeliveryReport,
+  type Home,
+  type HomeEvent,
+  SECOND_MS,
+} from "@sillwatch/contract";
 import { isAcknowledgementOverdue } from "@/domain/acknowledgement";
 import { isFuture } from "@/domain/protection";
 
@@ -15,6 +22,20 @@ export function getSirenState(alert: Alert, home: Home | undefined, nowMs: numbe
   const pendingSince = alert.gateway?.silencePendingSince ?? disarmPendingSince;
   if (!pendingSince || nowMs >= getLatestSirenTimeoutMs(alert, home)) return "ended";
   return isAcknowledgementOverdue(pendingSince, nowMs) ? "stopOverdue" : "stopping";
+}
+
+/** An unacknowledged silence stops mattering once the siren must have timed out. */
+export function isSilencePending({ home, gateway }: Dashboard, nowMs: number): boolean {
+  if (!gateway?.silencePendingSince) return false;
+  return nowMs < Date.parse(gateway.silencePendingSince) + home.sirenSeconds * SECOND_MS;
+}
+
+export function isNotified({ push, mail }: DeliveryReport): boolean {
+  return push === "sent" || mail === "sent";
+}
+
+export function isDeliveryPending({ push, mail }: DeliveryReport): boolean {
+  return push === "pending" || mail === "pending";
 }
 
 /** Groups `events`, which are newest first. An alert without an incident is its own group. */

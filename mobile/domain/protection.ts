@@ -1,4 +1,10 @@
-import { type Dashboard, type HomeSummary, isSensorGuarding } from "@sillwatch/contract";
+import {
+  type Dashboard,
+  type Home,
+  type HomeSummary,
+  isSensorGuarding,
+  SECOND_MS,
+} from "@sillwatch/contract";
 
 /** Only `guarding` may be shown as protected. */
 export type Protection =
@@ -47,4 +53,20 @@ export function summarizeGateway(
 
 export function isFuture(time: string | null, nowMs: number): boolean {
   return time !== null && Date.parse(time) > nowMs;
+}
+
+export type RunningDelay = {
+  kind: "entryDelay" | "exitDelay";
+  remainingMs: number;
+  totalMs: number;
+};
+
+export function getRunningDelay(home: Home, nowMs: number): RunningDelay | null {
+  for (const kind of ["entryDelay", "exitDelay"] as const) {
+    const until = home[`${kind}Until`];
+    if (until === null || !isFuture(until, nowMs)) continue;
+    const totalMs = home[`${kind}Seconds`] * SECOND_MS;
+    return { kind, remainingMs: Date.parse(until) - nowMs, totalMs };
+  }
+  return null;
 }

@@ -1,4 +1,4 @@
-import type { Sensor } from "@sillwatch/contract";
+import type { IsoDateTime, Sensor } from "@sillwatch/contract";
 
 export type SignalQuality = "good" | "fair" | "weak" | "unknown";
 export type ArmProblem = { sensor: Sensor; kind: "open" | "lost" | "pairing" };
@@ -34,9 +34,12 @@ export function findArmProblems(sensors: Sensor[]): ArmProblem[] {
 }
 
 /** A reading below the threshold moves `lastLevelAt` but not `lastActivityAt`. */
-export function getWalkTestResult(sensor: Sensor, startedAt: string): WalkTestResult {
-  const isDuringTest = (time: string | null): boolean =>
-    time !== null && Date.parse(time) >= Date.parse(startedAt);
-  if (isDuringTest(sensor.lastActivityAt)) return "passed";
-  return isDuringTest(sensor.lastLevelAt) ? "tooWeak" : "waiting";
+export function getWalkTestResult(sensor: Sensor, startedAt: IsoDateTime): WalkTestResult {
+  if (sensor.lastActivityAt !== null && sensor.lastActivityAt >= startedAt) return "passed";
+  return getWalkTestLevel(sensor, startedAt) === null ? "waiting" : "tooWeak";
+}
+
+/** Returns the last strength that `sensor` felt since `startedAt`. */
+export function getWalkTestLevel(sensor: Sensor, startedAt: IsoDateTime): number | null {
+  return sensor.lastLevelAt !== null && sensor.lastLevelAt >= startedAt ? sensor.lastLevel : null;
 }

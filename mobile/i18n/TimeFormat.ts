@@ -58,6 +58,11 @@ export class TimeFormat {
     return day.format(this.t(`common.time.patterns.${isCurrentYear ? "date" : "dateWithYear"}`));
   }
 
+  /** Formats the last day of a span that ends at the midnight `until`. */
+  formatLastDate(until: IsoDateTime, nowMs: number): string {
+    return this.formatDate(this.toLocalDate(Date.parse(until) - 1), nowMs);
+  }
+
   /** "Today", "Yesterday" or "Sun, Mar 2". */
   formatDay(date: LocalDate, nowMs: number): string {
     const ageInDays = moment.utc(this.toLocalDate(nowMs)).diff(moment.utc(date), "days");

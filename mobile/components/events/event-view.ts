@@ -80,9 +80,7 @@ function getDetailText(
     return { key: "events.noHeartbeat", values: { duration } };
   }
   if (pausedUntil !== undefined) {
-    // `pausedUntil` is the midnight after the last paused day.
-    const lastPausedDate = timeFormat.toLocalDate(Date.parse(pausedUntil) - 1);
-    const date = timeFormat.formatDate(lastPausedDate, Date.parse(occurredAt));
+    const date = timeFormat.formatLastDate(pausedUntil, Date.parse(occurredAt));
     return { key: "events.pausedThrough", values: { date } };
   }
   return details.headline ?? null;

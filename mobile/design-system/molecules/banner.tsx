@@ -9,6 +9,8 @@ type BannerAction = { label: string; onPress: () => void; busy?: boolean };
 type BannerProps = {
   tone: Tone;
   message: string;
+  /** Truncates a message of unbounded length, which `onPress` then shows in full. */
+  maxMessageLines?: number;
   detail?: string;
   icon?: IconName;
   /** Screen readers speak the message when it appears. Red banners do so by default. */
@@ -27,6 +29,7 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 export function Banner({
   tone,
   message,
+  maxMessageLines,
   detail,
   icon = DEFAULT_ICONS[tone],
   announce = tone === "red",
@@ -40,7 +43,7 @@ export function Banner({
       <Icon name={icon} size={22} color={color} />
       <View style={styles.content}>
         <View role={announce ? "alert" : undefined}>
-          <Text variant="control" color={color}>
+          <Text variant="control" color={color} numberOfLines={maxMessageLines}>
             {message}
           </Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}

@@ -1,6 +1,7 @@
 export * from "@/design-system/molecules/banner";
 export * from "@/design-system/molecules/card";
 export * from "@/design-system/molecules/code-field";
+export * from "@/design-system/molecules/code-mask";
 export * from "@/design-system/molecules/columns";
 export * from "@/design-system/molecules/confirm-sheet";
 export * from "@/design-system/molecules/date-field";

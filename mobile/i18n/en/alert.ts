@@ -31,7 +31,7 @@ export const alert = {
   },
   strength: "Strength",
   outOf: " of {{count}}",
-  openings: { door: "Door now", window: "Window now" },
+  openings: { door: "Door now", window: "Window now", unknown: "Unknown" },
   notified: "Notified",
   incident: "In this alarm",
   deliveries: {
@@ -62,11 +62,11 @@ export const alert = {
     byYou: "By you",
     byUser: "By {{name}}",
   },
-  next: "Go to",
   openHome: "Open home",
   openSensor: "See sensor",
   openWeather: "See weather and warnings",
   bar: {
+    entryDelay: "Entry delay",
     moreHomes_one: "and {{count}} more home",
     moreHomes_other: "and {{count}} more homes",
   },

@@ -11,8 +11,14 @@ export const dashboard = {
     guarding_one: "{{guardingCount}} of {{count}} sensor guarding",
     guarding_other: "{{guardingCount}} of {{count}} sensors guarding",
     notGuarding: "No alarm will sound",
-    waiting: "Waiting for the gateway to confirm.",
-    overdue: "The gateway has not confirmed",
+    waiting: {
+      armed: "Arming — waiting for the gateway",
+      disarmed: "Disarming — waiting for the gateway",
+    },
+    overdue: {
+      armed: "The gateway has not confirmed arming",
+      disarmed: "The gateway has not confirmed disarming",
+    },
     overdueAdvice: {
       armed: "The siren may not sound. Check the gateway's power and connection.",
       disarmed: "The siren may still sound. Check the gateway's power and connection.",
@@ -35,8 +41,8 @@ export const dashboard = {
     readingBack: "Checking what state the home is in…",
     notQueued: "Nothing is queued. Try again when you are back online.",
     notApplied: {
-      armed: "Arming did not go through. The home is still disarmed.",
-      disarmed: "Disarming did not go through. The home is still armed.",
+      armed: "Arming was not confirmed. The home is still disarmed.",
+      disarmed: "Disarming was not confirmed. The home is still armed.",
     },
   },
   gateway: { seen: "seen {{age}}", lastSeen: "Last seen {{time}}" },

@@ -31,7 +31,7 @@ export const alert: Translation<"alert"> = {
   },
   strength: "強さ",
   outOf: " / {{count}}",
-  openings: { door: "現在のドア", window: "現在の窓" },
+  openings: { door: "現在のドア", window: "現在の窓", unknown: "不明" },
   notified: "通知済み",
   incident: "この警報での検知",
   deliveries: {
@@ -62,11 +62,11 @@ export const alert: Translation<"alert"> = {
     byYou: "あなたが確認",
     byUser: "{{name}}が確認",
   },
-  next: "関連する画面",
   openHome: "ホームを開く",
   openSensor: "センサーを見る",
   openWeather: "天気と気象警報を見る",
   bar: {
+    entryDelay: "帰宅猶予中",
     moreHomes_other: "ほか{{count}}件のホーム",
   },
 };

@@ -12,11 +12,15 @@ export const dashboard: Translation<"dashboard"> = {
     lastKnown: "最後に確認できた状態です",
     guarding_other: "センサー{{count}}台中{{guardingCount}}台が警戒中",
     notGuarding: "警報は鳴りません",
-    waiting: "ゲートウェイの応答を待っています。",
-    overdue: "ゲートウェイから応答がありません",
+    waiting: {
+      armed: "ゲートウェイに警戒を指示しています",
+      disarmed: "ゲートウェイに解除を指示しています",
+    },
+    overdue: { armed: "警戒の開始を確認できません", disarmed: "解除を確認できません" },
     overdueAdvice: {
-      armed: "サイレンが鳴らないおそれがあります。電源と通信状況を確認してください。",
-      disarmed: "まだサイレンが鳴るおそれがあります。電源と通信状況を確認してください。",
+      armed: "サイレンが鳴らないおそれがあります。ゲートウェイの電源と通信状況を確認してください。",
+      disarmed:
+        "まだサイレンが鳴るおそれがあります。ゲートウェイの電源と通信状況を確認してください。",
     },
     gatewayError: "ゲートウェイの応答: {{error}}",
     unguarded: "警戒できるセンサーがありません",

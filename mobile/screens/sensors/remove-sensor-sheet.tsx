@@ -1,8 +1,8 @@
 import type { Sensor } from "@sillwatch/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { WriteConfirmSheet } from "@/components/form/write-confirm-sheet";
 import { usePorts } from "@/composition/PortsProvider";
-import { ConfirmSheet } from "@/design-system";
 import { useWrite } from "@/screens/hooks/use-write";
 import { useGoBack } from "@/screens/navigation/use-app-navigation";
 import { useRemoveSensorMutation } from "@/store/api/devices-api";
@@ -24,16 +24,11 @@ export function RemoveSensorSheet({ sensor, onClose }: RemoveSensorSheetProps): 
   }
 
   return (
-    <ConfirmSheet
-      visible
-      destructive
+    <WriteConfirmSheet
       title={t("devices.sensor.removeTitle", { name: sensor.name })}
       message={t("devices.sensor.removeMessage")}
       confirmLabel={t("devices.sensor.removeConfirm")}
-      cancelLabel={t("common.cancel")}
-      closeLabel={t("common.close")}
-      busy={remove.isPending}
-      error={remove.errorMessage}
+      write={remove}
       onConfirm={removeSensor}
       onClose={onClose}
     />

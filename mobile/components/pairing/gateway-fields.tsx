@@ -1,0 +1,65 @@
+import { GATEWAY_TYPES, type RouteInput } from "@sillwatch/contract";
+import type { ReactElement } from "react";
+import type { UseFormReturn } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { FormCodeField, useBoundField } from "@/components/form/form-fields";
+import { SERIAL_PATTERN } from "@/components/sensors/serial-pattern";
+import { Banner, Card, NumberedSteps, SegmentedControl } from "@/design-system";
+
+type GatewayFieldsProps = {
+  form: UseFormReturn<RouteInput<"POST /homes/:homeId/gateway">>;
+  isReadOnly: boolean;
+  isCodeAccepted: boolean;
+  onSubmit: () => void;
+};
+
+const STEPS = ["plugIn", "prepare", "connect"] as const;
+
+export function GatewayFields({
+  form,
+  isReadOnly,
+  isCodeAccepted,
+  onSubmit,
+}: GatewayFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const typeField = useBoundField({ control: form.control, name: "type" });
+  const type = form.watch("type");
+  return (
+    <>
+      <SegmentedControl
+        label={t("devices.gateway.type")}
+        options={GATEWAY_TYPES.map((value) => ({
+          value,
+          label: t(`devices.gateway.types.${value}`),
+        }))}
+        value={type}
+        disabled={isReadOnly}
+        onValueChange={typeField.onChangeText}
+      />
+      {typeField.error ? <Banner tone="red" message={typeField.error} /> : null}
+      <Card accent="green" title={t("devices.onLabel")}>
+        <FormCodeField
+          control={form.control}
+          name="serial"
+          pattern={SERIAL_PATTERN}
+          label={t("devices.serial")}
+          readOnly={isReadOnly}
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus("pairingCode")}
+        />
+        <FormCodeField
+          control={form.control}
+          name="pairingCode"
+          pattern="999 999"
+          label={t("devices.gateway.pairingCode")}
+          hint={isCodeAccepted ? t("devices.gateway.codeAccepted") : undefined}
+          readOnly={isReadOnly}
+          onSubmitEditing={onSubmit}
+        />
+      </Card>
+      <Card accent="teal" title={t(`devices.gateway.${type}.title`)}>
+        <NumberedSteps steps={STEPS.map((step) => t(`devices.gateway.${type}.${step}`))} />
+      </Card>
+    </>
+  );
+}
