@@ -17,3 +17,18 @@ test("a push shows as a banner in the running app, and a tap opens its alert", a
   await expect(page).toHaveURL(new RegExp(`/app/alerts/${alarm.id}`));
   await expect(getPushBanner(page)).toBeHidden();
 });
+
+test("declining the permission prompt makes the device unreachable by push", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { homeId, owner } = await createHome(server);
+  await openApp(owner, { path: `homes/${homeId}`, pushPermission: "undetermined" });
+
+  await page.getByRole("button", { name: "Don't allow" }).click();
+
+  await expect
+    .poll(() => owner.call("GET /homes/:homeId/members", { homeId }))
+    .toMatchObject({ members: [{ reachableBy: [] }] });
+});
