@@ -43,7 +43,7 @@ export function sendRefusal(error: Error, request: FastifyRequest, reply: Fastif
   if (code === "internalError") {
     // The route's pattern, because the request's own URL can hold a mailed code.
     request.log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`);
-  } else if (isDatabaseUnavailable(error)) {
+  } else if (code === "databaseUnavailable" && !(error instanceof RefusalError)) {
     request.log.warn({ err: error }, "Request refused because the database is unavailable");
   }
 

@@ -32,6 +32,9 @@ export async function serveWebApp(
   }
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },
+    // Browsers report these two headers as errors on plain HTTP.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
   });
   await app.register(fastifyStatic, {
     root: directory,

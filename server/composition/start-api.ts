@@ -39,7 +39,9 @@ export async function startApi(
   cleanups.add(() => listener.close());
   cleanups.add(() => app.close());
 
-  await listener.connect();
+  await listener.connect().catch((cause: unknown) => {
+    throw new Error("The database at DATABASE_URL refused the LISTEN connection", { cause });
+  });
   await app.ready();
   const url = await app.listen({ host, port }).catch((cause: unknown) => {
     throw new Error("The address in HOST and PORT could not be bound", { cause });
