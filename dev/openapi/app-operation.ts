@@ -26,7 +26,7 @@ const RESPONSE_HEADERS: Partial<Record<RouteKey, object>> = {
   },
 };
 
-export function buildAppOperation({ key, access }: Route, response?: Definition): object {
+export function buildAppOperation({ key, access }: Route, response: Definition): object {
   const schema = INPUT_SCHEMAS[key];
   const input = schema && convertSchema(schema.default(undefined));
   const isQuery = key.startsWith("GET ");
@@ -65,15 +65,16 @@ function buildQueryParameters({ properties = {}, required = [] }: Definition): o
   }));
 }
 
-function buildResponses(key: RouteKey, schema?: Definition): object {
+function buildResponses(key: RouteKey, schema: Definition): object {
   const responses: Record<string, object> = { default: REFUSAL_RESPONSE };
-  if (schema) {
+  const hasBody = schema.not === undefined;
+  if (hasBody) {
     const body = key.endsWith(".csv")
       ? { content: { "text/csv": { schema } } }
       : createJsonContent(schema);
     responses[200] = { description: "OK", headers: RESPONSE_HEADERS[key], ...body };
   }
   if (MAILING_ROUTES.includes(key)) responses[202] = { description: "The mail is queued." };
-  else if (!schema) responses[204] = { description: "Done." };
+  else if (!hasBody) responses[204] = { description: "Done." };
   return responses;
 }

@@ -16,8 +16,8 @@ import {
 export type WireSchemas = {
   /** Every type that wire-types.ts reaches, by name. */
   components: Record<string, Definition>;
-  /** A route that never has a response body is absent. */
-  responses: Partial<Record<RouteKey, Definition>>;
+  /** A route that never has a response body has the schema `{ not: {} }`. */
+  responses: Record<RouteKey, Definition>;
 };
 
 /** Converts the contract's TypeScript types to JSON Schema. */
@@ -43,15 +43,17 @@ export function generateWireSchemas(): WireSchemas {
 
 /** Resolves `(typeof NAMES)[number]`, on which the default parser fails if NAMES has a spread. */
 function createStringUnionParser(checker: ts.TypeChecker): SubNodeParser {
-  function listStringLiterals(node: ts.Node): ts.StringLiteralType[] {
+  function listStringLiterals(node: ts.Node): string[] {
     const type = checker.getTypeAtLocation(node);
     const members = type.isUnion() ? type.types : [];
-    return members.every((member) => member.isStringLiteral()) ? members : [];
+    return members.every((member) => member.isStringLiteral())
+      ? members.map(({ value }) => value).sort()
+      : [];
   }
   return {
     supportsNode: (node) => ts.isIndexedAccessTypeNode(node) && listStringLiterals(node).length > 0,
     createType: (node) =>
-      new UnionType(listStringLiterals(node).map(({ value }) => new LiteralType(value))),
+      new UnionType(listStringLiterals(node).map((value) => new LiteralType(value))),
   };
 }
 
