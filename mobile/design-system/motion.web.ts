@@ -1,13 +1,7 @@
 // Browsers run CSS transitions themselves, which keeps Reanimated out of the web bundle.
-import { useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
-
 export { View as AnimatedView } from "react-native";
 
+/** It reads synchronously: a Modal whose fade is cancelled after mounting never becomes a dialog. */
 export function useReducedMotion(): boolean {
-  const [isReduced, setIsReduced] = useState(false);
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
-  }, []);
-  return isReduced;
+  return window.matchMedia("(prefers-reduced-motion: reduce)").matches;
 }

@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { MemberRow } from "@/components/members/member-row";
 import { isReachable } from "@/components/members/member-view";
 import { ReachCard } from "@/components/members/reach-card";
-import { Banner, Button, SectionLabel } from "@/design-system";
+import { Banner, Button, SectionLabel, Text } from "@/design-system";
 import { useHomeSummary } from "@/screens/hooks/use-homes";
 import { useResource } from "@/screens/hooks/use-resource";
 import { InviteSheet } from "@/screens/members/invite-sheet";
@@ -23,7 +23,7 @@ export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
   const navigation = useAppNavigation();
   const userId = useAppSelector(selectUserId);
   const home = useHomeSummary(homeId);
-  const resource = useResource(useGetMembersQuery({ homeId }));
+  const resource = useResource<Member[]>(useGetMembersQuery({ homeId }));
   const [openSheet, setOpenSheet] = useState<"invite" | "leave" | null>(null);
   const [memberToRemove, setMemberToRemove] = useState<Member | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
@@ -77,6 +77,11 @@ export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
               onRemove={isOwner && member.role !== "owner" ? setMemberToRemove : undefined}
             />
           ))}
+          {!members.every(isReachable) && (
+            <Text variant="caption" color="muted">
+              {t("members.reach.advice")}
+            </Text>
+          )}
 
           {openSheet === "invite" && <InviteSheet homeId={homeId} onClose={closeSheet} />}
           {openSheet === "leave" && home && userId && (

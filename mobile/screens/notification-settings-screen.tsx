@@ -1,4 +1,4 @@
-import type { Channel, EventType } from "@sillwatch/contract";
+import type { Channel, EventType, Preferences } from "@sillwatch/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { NotificationGroupCard } from "@/components/settings/notification-group-card";
@@ -22,7 +22,7 @@ export function NotificationSettingsScreen({
   const { homeId } = route.params;
   const { t } = useTranslation();
   const dashboard = useDashboard(homeId).data;
-  const resource = useResource(useGetNotificationPreferencesQuery({ homeId }));
+  const resource = useResource<Preferences>(useGetNotificationPreferencesQuery({ homeId }));
   const updatePreferences = useWrite(useUpdateNotificationPreferencesMutation());
 
   function changePreference(channel: Channel, type: EventType, isEnabled: boolean): void {

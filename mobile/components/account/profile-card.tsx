@@ -6,12 +6,17 @@ import { IconButton, IconText, layout, RADII, SPACING, Surface, Text } from "@/d
 
 type ProfileCardProps = { user: User; onEditName: () => void };
 
+const LONG_NAME_LENGTH = 16;
+
 export function ProfileCard({ user, onEditName }: ProfileCardProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Surface style={[layout.row, styles.card]}>
       <View style={styles.details}>
-        <Text variant="figure" headingLevel={2}>
+        <Text
+          variant={user.displayName.length > LONG_NAME_LENGTH ? "button" : "figure"}
+          headingLevel={2}
+        >
           {user.displayName}
         </Text>
         <Text variant="mono" color="muted">

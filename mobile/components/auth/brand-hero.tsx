@@ -41,7 +41,7 @@ export function FeatureTiles(): ReactElement | null {
     <Columns minColumnWidth={96}>
       {FEATURES.map(({ name, icon, tone }) => (
         <Surface key={name} tone={tone} style={styles.tile}>
-          <Icon name={icon} size={30} />
+          <Icon name={icon} size={34} />
           <Text variant="chip">{t(`auth.features.${name}`)}</Text>
         </Surface>
       ))}
@@ -50,6 +50,12 @@ export function FeatureTiles(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  brand: { gap: SPACING.row, paddingVertical: SPACING.small },
-  tile: { flexGrow: 1, gap: SPACING.hero, padding: 12, borderRadius: RADII.card },
+  brand: { gap: SPACING.row, paddingVertical: SPACING.row },
+  tile: {
+    flexGrow: 1,
+    gap: SPACING.hero,
+    padding: 12,
+    paddingTop: SPACING.row,
+    borderRadius: RADII.card,
+  },
 });

@@ -2,7 +2,7 @@ import type { Member } from "@sillwatch/contract";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getChannelsKey, isReachable } from "@/components/members/member-view";
-import { IconButton, IconText, ListRow } from "@/design-system";
+import { IconButton, ListRow, Text } from "@/design-system";
 import { joinTexts, type TextRef } from "@/i18n/keys";
 
 type MemberRowProps = {
@@ -21,6 +21,7 @@ export const MemberRow = memo(function MemberRow({
   const canBeReached = isReachable(member);
   const facts: TextRef[] = [{ key: `common.roles.${member.role}` }];
   if (isCurrentUser) facts.push({ key: "members.you" });
+  facts.push({ key: getChannelsKey(member.reachableBy) });
 
   return (
     <ListRow
@@ -28,8 +29,7 @@ export const MemberRow = memo(function MemberRow({
       icon={member.role === "owner" ? "crown" : "account"}
       iconTone={canBeReached ? "quiet" : "red"}
       title={member.displayName}
-      subline={joinTexts(t, facts)}
-      description={member.email}
+      subline={member.email}
       accessory={
         onRemove && (
           <IconButton
@@ -40,12 +40,9 @@ export const MemberRow = memo(function MemberRow({
         )
       }
     >
-      <IconText
-        icon={canBeReached ? "bell-check" : "bell-off"}
-        color={canBeReached ? "text" : "red"}
-      >
-        {t(getChannelsKey(member.reachableBy))}
-      </IconText>
+      <Text variant="monoBold" color={canBeReached ? "text" : "red"}>
+        {joinTexts(t, facts)}
+      </Text>
     </ListRow>
   );
 });

@@ -1,21 +1,28 @@
 import type { Member } from "@sillwatch/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getReachView } from "@/components/members/member-view";
-import { HeroCard, Text } from "@/design-system";
+import { isReachable } from "@/components/members/member-view";
+import { HeroCard, IconText } from "@/design-system";
 
 export function ReachCard({ members }: { members: Member[] }): ReactElement {
   const { t } = useTranslation();
-  const { reachableCount, tone, messageKey } = getReachView(members);
+  const reachableCount = members.filter(isReachable).length;
+  const unreachableCount = members.length - reachableCount;
+  const isComplete = unreachableCount === 0;
+
   return (
     <HeroCard
       label={t("members.reach.label")}
       value={reachableCount}
       unit={t("members.reach.total", { count: members.length })}
       striped={reachableCount === 0}
-      level={{ fraction: reachableCount / members.length, tone }}
+      level={isComplete ? undefined : { fraction: reachableCount / members.length, tone: "amber" }}
     >
-      <Text variant="bodyMedium">{t(messageKey)}</Text>
+      <IconText icon={isComplete ? "bell-check" : "bell-off"}>
+        {isComplete
+          ? t("members.reach.everyone")
+          : t("members.reach.unreachable", { count: unreachableCount })}
+      </IconText>
     </HeroCard>
   );
 }

@@ -2,6 +2,7 @@ import type { Gateway, GatewayStatus } from "@sillwatch/contract";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { SERIAL_PATTERN } from "@/components/sensors/serial-pattern";
 import {
   applyCodeMask,
   Badge,
@@ -36,8 +37,8 @@ export function GatewayCard({
   const { t } = useTranslation();
   const status = isLive || gateway.status !== "online" ? gateway.status : "unknown";
   const details = [
-    { name: "type", value: t(`settings.gateway.types.${gateway.type}`) },
-    { name: "serial", value: applyCodeMask(gateway.serial, "XXXX XXXX XXXX").masked },
+    { name: "type", value: t(`devices.gateway.types.${gateway.type}`) },
+    { name: "serial", value: applyCodeMask(gateway.serial, SERIAL_PATTERN).masked },
     { name: "firmware", value: gateway.firmware },
     { name: "lastSeen", value: lastSeenAge },
   ] as const;

@@ -33,7 +33,7 @@ export function NotificationGroupCard({
       </View>
       {group.types.map((type) => (
         <View key={type} style={styles.row}>
-          <View style={layout.fill}>
+          <View style={styles.name}>
             <Text variant="bodyMedium">{t(`events.types.${type}`)}</Text>
             {type === "close" && (
               <Text variant="caption" color="muted">
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   card: { gap: 0, paddingRight: 12, paddingBottom: SPACING.gap },
   header: { paddingBottom: SPACING.tight },
   row: { flexDirection: "row", alignItems: "center" },
+  name: { flex: 1, paddingVertical: SPACING.tight },
   column: { width: 62, alignItems: "center" },
 });

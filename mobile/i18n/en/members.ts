@@ -4,9 +4,11 @@ export const members = {
   reach: {
     label: "An alarm reaches",
     total: " of {{count}}",
-    everyone: "Everyone here can be reached.",
-    advice: "The others need to allow push or confirm their e-mail, with alarms switched on.",
-    nobody: "Nobody would be told. Allow push or confirm your e-mail, with alarms switched on.",
+    everyone: "Everyone can be reached",
+    unreachable_one: "{{count}} person would not be told",
+    unreachable_other: "{{count}} people would not be told",
+    advice:
+      "To be reached, a person needs push allowed or a confirmed e-mail address, with alarms switched on.",
   },
   channels: { push: "Push", mail: "Mail", both: "Push and mail", none: "Can't be reached" },
   unreachableSelf: "Alarms won't reach you",
@@ -14,15 +16,15 @@ export const members = {
   remove: {
     label: "Remove {{name}}",
     action: "Remove member",
-    title: "Remove {{name}}?",
+    title: "Remove this member?",
     message:
-      "They lose this home at once: no alerts, no arming and no history. Their past actions stay in History.",
+      "{{name}} loses this home at once: no alerts, no arming and no history. Their past actions stay in History.",
   },
   leave: {
     action: "Leave home",
-    title: "Leave {{name}}?",
+    title: "Leave this home?",
     message:
-      "You will get no more of its alerts and can't see its history. To come back you need a new invitation.",
+      "You will get no more alerts from {{name}} and can't see its history. To come back you need a new invitation.",
   },
   invite: {
     action: "Invite by e-mail",

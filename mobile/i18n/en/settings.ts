@@ -3,8 +3,6 @@ export const settings = {
   ownerOnly: "Only the owner can change these.",
   on: "On",
   off: "Off",
-  decrease: "Decrease: {{name}}",
-  increase: "Increase: {{name}}",
   durations: {
     sirenSeconds: {
       title: "Siren duration",
@@ -16,22 +14,20 @@ export const settings = {
       hint: "Time to disarm after opening an entry door. An impact alarms at once.",
     },
   },
-  noEntryDoor: "No sensor is an entry door yet",
-  noEntryDoorAdvice: "The delays apply only to entry doors. Open a sensor from Home to mark it.",
+  noEntryDoor:
+    "The delays apply only to entry doors, and this home has none yet. Open a sensor from Home to mark it as one.",
   voiceWarnings: "Voice warnings",
-  voiceWarningsHint: "The gateway reads weather warnings aloud.",
+  voiceWarningsHint: "The gateway speaks weather warnings",
   rename: "Rename home",
   homeName: "Home name",
   location: "Place and time zone",
   walkTest: "Walk test",
-  walkTestHint: "Check that every sensor answers.",
+  walkTestHint: "Check that every sensor answers",
   entryRecords: "Entry records",
-  entryRecordsHint: "Who opened up and who locked up each day.",
+  entryRecordsHint: "Who opened and locked up",
   gateway: {
     title: "Gateway",
-    add: "Add gateway",
     type: "Type",
-    types: { wifi: "Wi-Fi", sim: "SIM" },
     serial: "Serial",
     firmware: "Firmware",
     lastSeen: "Last seen",
@@ -54,13 +50,13 @@ export const settings = {
   },
   delete: {
     action: "Delete home",
-    title: "Delete {{name}}?",
+    title: "Delete this home?",
     message:
-      "Its gateway and sensors are unpaired, all its history and entry records are deleted, and every member loses it. This can't be undone.",
+      "{{name}} is deleted for every member, with all its history and entry records. Its gateway and sensors are unpaired. This can't be undone.",
   },
   notifications: {
     title: "Notifications",
-    hint: "Push and mail for each event, and a test alert.",
+    hint: "Push, mail and a test alert",
     scope: "Your own choices for {{name}}. Other members set theirs.",
     switchLabel: "{{channel}}: {{type}}",
     alarmsOff: "You have switched off every alarm",
@@ -84,7 +80,7 @@ export const settings = {
       openSettings: "Open settings",
       allow: "Allow notifications",
     },
-    mail: { unconfirmed: "Your address isn't confirmed, so no alert is mailed." },
+    mail: { unconfirmed: "Your address isn't confirmed yet, so alerts are not mailed to you." },
     test: {
       action: "Send me a test alert",
       result: "{{channel}}: {{status}}",

@@ -5,7 +5,7 @@ export const account: Translation<"account"> = {
   displayName: "表示名",
   editName: "表示名を変更",
   confirmed: "アドレス確認済み",
-  confirmEmail: "メールアドレスを確認してください",
+  confirmEmail: "アドレスが未確認です",
   password: {
     change: "パスワードを変更",
     set: "パスワードを設定",

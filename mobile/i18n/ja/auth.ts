@@ -18,8 +18,8 @@ export const auth: Translation<"auth"> = {
   displayName: "お名前",
   displayNameHint: "省略できます。同じホームのメンバーに表示されます。",
   magic: {
-    title: "メールでサインイン",
-    forgotTitle: "パスワードの再設定",
+    title: "メールで認証",
+    forgotTitle: "パスワード再設定",
     request: "メールでリンクを受け取る",
     heading: "パスワードは不要です",
     message:
@@ -27,7 +27,7 @@ export const auth: Translation<"auth"> = {
     forgotHeading: "メールで本人確認",
     forgotMessage:
       "リンクとコードをメールでお送りします。どちらかでサインインしてから、新しいパスワードを設定してください。",
-    hasCode: "すでにコードをお持ちの方",
+    hasCode: "コードをお持ちの方",
     linkHeading: "あと一歩で完了です",
     linkMessage: "ご自身のアドレスであることを確かめて、サインインしてください。",
     setPassword: "続けてパスワードを設定",
@@ -35,7 +35,7 @@ export const auth: Translation<"auth"> = {
   },
   code: {
     label: "コード",
-    heading: "メールをご確認ください",
+    heading: "メールを確認",
     message: "メールのリンクを開くか、コードを入力してください。{{count}}分以内に1回だけ使えます。",
     resend: "コードを再送信",
     resent: "新しいコードを送信しました",

@@ -5,8 +5,6 @@ export const settings: Translation<"settings"> = {
   ownerOnly: "変更できるのはオーナーだけです。",
   on: "オン",
   off: "オフ",
-  decrease: "{{name}}を短くする",
-  increase: "{{name}}を長くする",
   durations: {
     sirenSeconds: {
       title: "サイレンの長さ",
@@ -18,22 +16,20 @@ export const settings: Translation<"settings"> = {
       hint: "出入口を開けてから、解除するまでの時間です。衝撃はすぐに警報になります。",
     },
   },
-  noEntryDoor: "出入口のセンサーがありません",
-  noEntryDoorAdvice: "猶予は出入口にだけ適用されます。ホームからセンサーを開いて設定してください。",
+  noEntryDoor:
+    "猶予は出入口のセンサーにだけ適用されます。まだないため、センサーの画面で「出入口として使う」をオンにしてください。",
   voiceWarnings: "音声でお知らせ",
-  voiceWarningsHint: "ゲートウェイが気象警報を読み上げます。",
+  voiceWarningsHint: "ゲートウェイが気象警報を読み上げます",
   rename: "ホームの名前を変更",
   homeName: "ホームの名前",
   location: "場所とタイムゾーン",
   walkTest: "動作テスト",
-  walkTestHint: "各センサーの反応を確かめます。",
+  walkTestHint: "センサーの反応を確認",
   entryRecords: "入退室記録",
-  entryRecordsHint: "日ごとの最初の解除と最後の警戒です。",
+  entryRecordsHint: "日ごとの解除と警戒",
   gateway: {
     title: "ゲートウェイ",
-    add: "ゲートウェイを追加",
     type: "種類",
-    types: { wifi: "Wi-Fi", sim: "SIM" },
     serial: "シリアル番号",
     firmware: "ファームウェア",
     lastSeen: "最終通信",
@@ -61,13 +57,13 @@ export const settings: Translation<"settings"> = {
   },
   delete: {
     action: "ホームを削除",
-    title: "「{{name}}」を削除しますか？",
+    title: "ホームを削除しますか？",
     message:
-      "ゲートウェイとセンサーのペアリングが解除され、履歴と入退室記録はすべて削除されます。メンバー全員が使えなくなります。この操作は取り消せません。",
+      "「{{name}}」を、履歴や入退室記録とともにメンバー全員から削除します。ゲートウェイとセンサーのペアリングも解除されます。この操作は取り消せません。",
   },
   notifications: {
     title: "通知",
-    hint: "プッシュとメールの設定、テストアラート",
+    hint: "プッシュ、メール、テスト",
     scope: "「{{name}}」での、あなただけの設定です。",
     switchLabel: "{{channel}}：{{type}}",
     alarmsOff: "警報の通知がすべてオフです",

@@ -24,8 +24,8 @@ export function RemoveMemberSheet({ member, onClose }: RemoveMemberSheetProps): 
 
   return (
     <WriteConfirmSheet
-      title={t("members.remove.title", { name: member.displayName })}
-      message={t("members.remove.message")}
+      title={t("members.remove.title")}
+      message={t("members.remove.message", { name: member.displayName })}
       confirmLabel={t("members.remove.action")}
       write={removeMember}
       onConfirm={confirmRemoval}
@@ -39,8 +39,8 @@ export function LeaveHomeSheet({ home, userId, onClose }: LeaveHomeSheetProps): 
   const leaveHome = useWrite(useLeaveHomeMutation(), { showsToast: false });
   return (
     <WriteConfirmSheet
-      title={t("members.leave.title", { name: home.name })}
-      message={t("members.leave.message")}
+      title={t("members.leave.title")}
+      message={t("members.leave.message", { name: home.name })}
       confirmLabel={t("members.leave.action")}
       write={leaveHome}
       onConfirm={() => leaveHome.run({ homeId: home.id, userId })}

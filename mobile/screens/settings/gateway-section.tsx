@@ -27,7 +27,9 @@ export function GatewaySection({ dashboard, isLive }: GatewaySectionProps): Reac
         <GatewayCard
           gateway={gateway}
           isLive={isLive}
-          lastSeenAge={gateway.lastSeenAt && timeFormat.formatAge(gateway.lastSeenAt, nowMs)}
+          lastSeenAge={
+            gateway.lastSeenAt && timeFormat.formatAgeInMinutes(gateway.lastSeenAt, nowMs)
+          }
         >
           {isOwner && (
             <Columns minColumnWidth={110}>
@@ -50,7 +52,7 @@ export function GatewaySection({ dashboard, isLive }: GatewaySectionProps): Reac
         <SettingRow
           striped
           icon={isOwner ? "plus" : "router-wireless-off"}
-          title={t(isOwner ? "settings.gateway.add" : "homes.gateway.none")}
+          title={t(isOwner ? "devices.gateway.add" : "homes.gateway.none")}
           onPress={isOwner ? openAddGateway : undefined}
         />
       )}

@@ -42,8 +42,8 @@ export function DeleteHomeSheet({ home, onClose }: HomeSheetProps): ReactElement
   const deleteHome = useWrite(useDeleteHomeMutation(), { showsToast: false });
   return (
     <WriteConfirmSheet
-      title={t("settings.delete.title", { name: home.name })}
-      message={t("settings.delete.message")}
+      title={t("settings.delete.title")}
+      message={t("settings.delete.message", { name: home.name })}
       confirmLabel={t("settings.delete.action")}
       write={deleteHome}
       onConfirm={() => deleteHome.run({ homeId: home.id })}
