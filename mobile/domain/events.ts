@@ -1,7 +1,9 @@
 import type { HomeEvent } from "@sillwatch/contract";
 
+export type EventOrder = Pick<HomeEvent, "id" | "occurredAt">;
+
 /** Sorts as the server pages: by `occurredAt`, then by `id`, both descending. */
-export function compareNewestFirst(left: HomeEvent, right: HomeEvent): number {
+export function compareNewestFirst(left: EventOrder, right: EventOrder): number {
   const timeDifference = Date.parse(right.occurredAt) - Date.parse(left.occurredAt);
   if (timeDifference !== 0 || left.id === right.id) return timeDifference;
   return left.id < right.id ? 1 : -1;

@@ -1,7 +1,95 @@
+import { type Dashboard, SECOND_MS } from "@sillwatch/contract";
 import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { getWeatherProblemView } from "@/components/dashboard/weather-row-view";
+import { WarningCard } from "@/components/weather/warning-card";
+import { WeatherReport } from "@/components/weather/weather-report";
+import { Banner, Button, EmptyState, ListRow, SectionLabel, Text } from "@/design-system";
+import { isFuture } from "@/domain/protection";
+import { translateText } from "@/i18n/keys";
+import { useDashboard } from "@/screens/hooks/use-homes";
+import { useServerNow, useTimeFormat } from "@/screens/hooks/use-time";
 import type { ScreenProps } from "@/screens/navigation/params";
+import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
 import { ScreenShell } from "@/screens/shell/screen-shell";
 
+const TICK_INTERVAL_MS = 5 * SECOND_MS;
+
 export function WeatherScreen({ route }: ScreenProps<"Weather">): ReactElement {
-  return <ScreenShell title={route.name} />;
+  const { t } = useTranslation();
+  const resource = useDashboard(route.params.homeId);
+  return (
+    <ScreenShell
+      title={t("dashboard.weather.title")}
+      resource={resource}
+      timezone={resource.data?.home.timezone}
+    >
+      {(dashboard) => <WeatherBody dashboard={dashboard} isLive={resource.freshness === "live"} />}
+    </ScreenShell>
+  );
+}
+
+function WeatherBody({
+  dashboard,
+  isLive,
+}: {
+  dashboard: Dashboard;
+  isLive: boolean;
+}): ReactElement {
+  const { home, weather } = dashboard;
+  const { t } = useTranslation();
+  const nowMs = useServerNow(TICK_INTERVAL_MS);
+  const timeFormat = useTimeFormat(home.timezone);
+  const timeProps = { timeFormat, nowMs };
+  const problem = getWeatherProblemView(dashboard, timeFormat, nowMs);
+  const warnings = dashboard.warnings.filter(({ expires }) => isFuture(expires, nowMs));
+
+  return (
+    <>
+      {problem && weather && (
+        <Banner
+          tone="quiet"
+          icon={problem.icon}
+          message={t(problem.titleKey)}
+          detail={translateText(t, problem.description)}
+        />
+      )}
+      {warnings.length > 0 && <SectionLabel>{t("weather.warnings.title")}</SectionLabel>}
+      {warnings.map((warning) => (
+        <WarningCard key={warning.id} warning={warning} home={home} {...timeProps} />
+      ))}
+      {weather && (
+        <WeatherReport
+          weather={weather}
+          area={home.area}
+          isStale={problem !== null}
+          {...timeProps}
+        />
+      )}
+      {problem && !weather && (
+        <EmptyState
+          icon={problem.icon}
+          title={t(problem.titleKey)}
+          message={translateText(t, problem.description)}
+        >
+          {dashboard.capabilities.weather && home.lat === null && <SetLocationAction home={home} />}
+        </EmptyState>
+      )}
+      {isLive && !problem && warnings.length === 0 && (
+        <ListRow icon="check" iconTone="quiet" title={t("weather.warnings.none")} />
+      )}
+    </>
+  );
+}
+
+function SetLocationAction({ home }: Pick<Dashboard, "home">): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (home.role !== "owner") return <Text color="muted">{t("weather.askOwner")}</Text>;
+  return (
+    <Button
+      label={t("weather.setLocation")}
+      onPress={() => navigation.navigate("HomeLocation", { homeId: home.id })}
+    />
+  );
 }

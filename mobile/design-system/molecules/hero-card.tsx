@@ -18,6 +18,8 @@ type HeroCardProps = SurfaceProps & {
   icon?: IconName;
   value: string | number;
   unit?: string;
+  /** Overrides the size of a value that is always short. */
+  valueVariant?: FigureVariant;
   /** Sits opposite the value, or below it when both do not fit. */
   trailing?: ReactNode;
 };
@@ -28,6 +30,7 @@ export function HeroCard({
   icon,
   value,
   unit,
+  valueVariant,
   trailing,
   style,
   children,
@@ -36,7 +39,7 @@ export function HeroCard({
   const palette = usePalette();
   const { tone = "quiet", level } = surfaceProps;
   const { width, fontScale } = useWindowDimensions();
-  const valueVariant = trailing ? getSharedLineVariant(width / fontScale) : "hero";
+  const fittingVariant = trailing ? getSharedLineVariant(width / fontScale) : "hero";
   const labelProps = {
     variant: "label",
     color: getToneContentColor(tone),
@@ -54,7 +57,11 @@ export function HeroCard({
           ) : (
             <Text {...labelProps}>{label}</Text>
           )}
-          <Figure variant={level ? "display" : valueVariant} value={value} unit={unit} />
+          <Figure
+            variant={valueVariant ?? (level ? "display" : fittingVariant)}
+            value={value}
+            unit={unit}
+          />
         </View>
         {trailing}
       </View>

@@ -1,1 +1,37 @@
-export const history = {};
+export const history = {
+  emptyTitle: "No events yet",
+  emptyMessage: "Detections, arming and disarming appear here as they happen.",
+  noMatchTitle: "No events match these filters",
+  noMatchMessage: "Events are kept for {{months}} months.",
+  clearFilters: "Clear filters",
+  newEvents_one: "{{count}} new event",
+  newEvents_other: "{{count}} new events",
+  showNewest: "Back to the newest",
+  end: "No older events",
+  pageFailed: "Couldn't load more events",
+  filterLabel: "{{filter}}: {{value}}",
+  filters: {
+    type: { title: "Event type", chip: "All types", all: "All types" },
+    sensor: { title: "Sensor", chip: "Sensor", all: "All sensors" },
+    member: { title: "Member", chip: "Member", all: "All members" },
+    dates: { title: "Date range", chip: "Date", all: "All dates" },
+  },
+  dates: {
+    presets: { today: "Today", yesterday: "Yesterday", week: "7 days", month: "30 days" },
+    custom: "Choose days",
+    from: "First day",
+    to: "Last day",
+    anyDay: "Any day",
+    apply: "Show these days",
+    range: "{{from}} – {{to}}",
+  },
+  export: {
+    action: "Export CSV",
+    fileTitle: "{{home}} history {{date}}",
+    partFileTitle: "{{home}} history {{date}} part {{part}}",
+    moreTitle: "There are more events",
+    moreMessage:
+      "A file holds at most {{rowLimit, number}} rows. Part {{part}} is exported, and the next part continues with older events.",
+    nextPart: "Export the next part",
+  },
+};

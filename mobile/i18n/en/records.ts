@@ -1,1 +1,17 @@
-export const records = {};
+export const records = {
+  previousMonth: "Previous month",
+  nextMonth: "Next month",
+  firstDisarm: "First disarm",
+  lastArm: "Last arm",
+  notRecorded: "None",
+  totals: { days: "Days used", openings: "Openings", alarms: "Alarms" },
+  openings_one: "{{count, number}} opening",
+  openings_other: "{{count, number}} openings",
+  alarms_one: "{{count, number}} alarm",
+  alarms_other: "{{count, number}} alarms",
+  emptyDay: "No entries",
+  emptyTitle: "No entries in this month",
+  emptyMessage: "Each day's first disarm, last arm, openings and alarms appear here.",
+  openingsNote: "A sensor can't tell who opened it, so openings are not credited to anyone.",
+  fileTitle: "{{home}} entry records {{month}}",
+};

@@ -1,1 +1,52 @@
-export const watchOver = {};
+export const watchOver = {
+  lastActivity: "Last activity",
+  noActivity: "None yet",
+  detections: {
+    open: "{{sensor}} opened at {{time}}",
+    close: "{{sensor}} closed at {{time}}",
+    vibration: "{{sensor}} moved at {{time}}",
+    impact: "{{sensor}} felt an impact at {{time}}",
+  },
+  timeOnDate: "{{time}} on {{date}}",
+  nothingDetected: "{{sensor}} has detected nothing so far",
+  status: {
+    watching: "Alert at {{time}} if nothing moves",
+    alerted: "No activity: alert raised at {{time}}",
+    alertedUnknown: "Alert raised at {{time}}",
+    paused: "Paused through {{date}}",
+    pausedDetail: "No alerts are sent. It resumes by itself the next day.",
+    off: "Watch-over is off for this sensor",
+    unreachable: "Equipment unreachable, so activity since then is unknown",
+  },
+  stats: {
+    today: "Up today",
+    usual: "Usually",
+    longestGap: "Max gap",
+    notYet: "Not yet",
+    hourUnit: " h",
+  },
+  chart: {
+    title: "Last 7 days",
+    label: "Hours with activity. {{days}}",
+    day: "{{day}}: {{hours}}.",
+    hourRange: "{{from}}–{{to}}",
+    separator: ", ",
+    noActivity: "no activity",
+    showText: "Show as text",
+    showChart: "Show as chart",
+  },
+  period: "Period",
+  sensorHint: "Battery, signal and settings",
+  pause: {
+    action: "Pause for a trip",
+    title: "Pause watch-over",
+    message:
+      "For a trip or a hospital stay. No sensor of this home sends inactivity alerts meanwhile, and everyone sees the pause.",
+    until: "Last day away",
+    hint: "Watch-over resumes by itself when that day ends.",
+    placeholder: "Choose a day",
+    confirm: "Pause",
+    change: "Change date",
+    resume: "Resume now",
+  },
+};

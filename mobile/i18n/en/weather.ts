@@ -1,1 +1,26 @@
-export const weather = {};
+export const weather = {
+  now: "Now",
+  lastKnown: "Last known",
+  updated: "Updated {{age}}",
+  days: { today: "Today", tomorrow: "Tomorrow" },
+  high: "High",
+  low: "Low",
+  precipitation: "Precip.",
+  conditions: {
+    clear: "Clear",
+    cloudy: "Cloudy",
+    rain: "Rain",
+    snow: "Snow",
+    storm: "Storm",
+    fog: "Fog",
+  },
+  setLocation: "Set the location",
+  askOwner: "The owner can set it in Settings.",
+  warnings: {
+    title: "Active warnings",
+    none: "No active warnings",
+    severity: "Severity: {{severity}}",
+    validity: "From {{from}} until {{until}}",
+    severities: { minor: "Minor", moderate: "Moderate", severe: "Severe", extreme: "Extreme" },
+  },
+};

@@ -1,5 +1,5 @@
 import type { HomeEvent } from "@sillwatch/contract";
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import {
   type HistoryFilter,
   type HistoryHold,
@@ -9,36 +9,49 @@ import {
 import { useHomeSummary } from "@/screens/hooks/use-homes";
 import { type Resource, useResource } from "@/screens/hooks/use-resource";
 import { useTimeFormat } from "@/screens/hooks/use-time";
-import { toHistoryWindow, useGetHistoryInfiniteQuery } from "@/store/api/history-api";
-import { useAppSelector } from "@/store/hooks";
+import {
+  clearHistoryPages,
+  toHistoryWindow,
+  useGetHistoryInfiniteQuery,
+} from "@/store/api/history-api";
+import { useAppDispatch, useAppSelector } from "@/store/hooks";
 import { selectLiveEvents } from "@/store/slices/live-events-slice";
 
 export type HistoryResource = Resource<HomeEvent[]> & {
   hasOlder: boolean;
   /** True once the newest pages were evicted; `loadNewer` fetches them again. */
   hasNewer: boolean;
-  isLoadingOlder: boolean;
-  isLoadingNewer: boolean;
+  isFetching: boolean;
   loadOlder(): void;
   loadNewer(): void;
   /** The number of events that arrived during the hold and are not in `data`. */
   heldBackCount: number;
+  isHolding: boolean;
   /** Call with true while the reader is scrolled down, so that new events do not move the list. */
   setHolding(isHolding: boolean): void;
 };
 
 /** Returns a bounded range of history, newest first. `filter` must keep its identity. */
 export function useHistory(homeId: string, filter: HistoryFilter): HistoryResource {
+  const dispatch = useAppDispatch();
   const timeFormat = useTimeFormat(useHomeSummary(homeId)?.timezone);
   const liveEvents = useAppSelector((state) => selectLiveEvents(state, homeId));
   const [hold, setHold] = useState<(HistoryHold & { filter: HistoryFilter }) | null>(null);
   const activeHold = hold?.filter === filter ? hold : null;
 
   const query = useGetHistoryInfiniteQuery({ homeId, ...filter });
-  const window = useMemo(
-    () => query.currentData && toHistoryWindow(query.currentData),
-    [query.currentData],
-  );
+  const { currentData, isFetching, refetch } = query;
+  const cachedWindow = useMemo(() => currentData && toHistoryWindow(currentData), [currentData]);
+
+  // A jump to the top starts again from the first page, instead of paging all the way back.
+  const needsFirstPage = activeHold === null && Boolean(cachedWindow?.hasNewer);
+  useEffect(() => {
+    if (!needsFirstPage || isFetching) return;
+    dispatch(clearHistoryPages({ homeId, ...filter }));
+    void refetch();
+  }, [needsFirstPage, isFetching, dispatch, refetch, homeId, filter]);
+
+  const window = needsFirstPage ? undefined : cachedWindow;
   const { hasNewer = false, hasOlder = false } = window ?? {};
   const isFiltered = Object.values(filter).some(Boolean);
   const fetched = useResource({ ...query, currentData: window?.events }, (cache) =>
@@ -66,15 +79,15 @@ export function useHistory(homeId: string, filter: HistoryFilter): HistoryResour
     data: merged?.events,
     hasOlder,
     hasNewer,
-    isLoadingOlder: query.isFetchingNextPage,
-    isLoadingNewer: query.isFetchingPreviousPage,
+    isFetching,
     loadOlder(): void {
-      if (hasOlder && !query.isFetching) void query.fetchNextPage();
+      if (hasOlder && !isFetching) void query.fetchNextPage();
     },
     loadNewer(): void {
-      if (hasNewer && !query.isFetching) void query.fetchPreviousPage();
+      if (hasNewer && !isFetching) void query.fetchPreviousPage();
     },
     heldBackCount: merged?.heldBackCount ?? 0,
+    isHolding: activeHold !== null,
     setHolding,
   };
 }

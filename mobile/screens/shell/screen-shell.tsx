@@ -10,6 +10,8 @@ type Slot<Data> = ReactNode | ((data: Data) => ReactNode);
 
 type ScreenShellProps<Data> = ScreenHeaderProps & {
   resource?: Resource<Data>;
+  /** Pinned below the title, also while the resource loads. */
+  header?: ReactNode;
   footer?: Slot<Data>;
   children?: Slot<Data>;
 };
@@ -17,6 +19,7 @@ type ScreenShellProps<Data> = ScreenHeaderProps & {
 /** Owns a screen's frame and, given a `resource`, its loading, failed and offline states. */
 export function ScreenShell<Data>({
   resource,
+  header,
   footer,
   children,
   ...headerProps
@@ -32,7 +35,12 @@ export function ScreenShell<Data>({
 
   return (
     <Frame
-      header={<ScreenHeader resource={resource} {...headerProps} />}
+      header={
+        <>
+          <ScreenHeader resource={resource} {...headerProps} />
+          {header}
+        </>
+      }
       footer={isWaiting ? null : renderSlot(footer)}
       hasTabBar={headerProps.placement === "tab"}
       {...(resource && refreshProps)}

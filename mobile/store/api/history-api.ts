@@ -3,17 +3,20 @@ import type { EventPage } from "@sillwatch/contract";
 import type { HistoryFilter, HistoryWindow } from "@/domain/history";
 import { api } from "@/store/api/api";
 import { defineRoute, provideHomeTag } from "@/store/api/endpoint-helpers";
+import type { AppThunk } from "@/store/types";
 
 export const MAX_HISTORY_PAGES = 8;
 
 /** The cursors that lead to a page. The server only pages forward, so this is also the way back. */
 type CursorStack = string[];
 
+type HistoryArgs = HistoryFilter & { homeId: string };
+
 type HistoryPages = InfiniteData<EventPage, CursorStack>;
 
 export const historyApi = api.injectEndpoints({
   endpoints: (build) => ({
-    getHistory: build.infiniteQuery<EventPage, HistoryFilter & { homeId: string }, CursorStack>({
+    getHistory: build.infiniteQuery<EventPage, HistoryArgs, CursorStack>({
       query: ({ queryArg, pageParam }) => ({
         route: "GET /homes/:homeId/events",
         args: { ...queryArg, cursor: pageParam.at(-1) },
@@ -50,7 +53,13 @@ export const {
   useExportEntryRecordsMutation,
 } = historyApi;
 
-export function toHistoryWindow({ pages, pageParams }: HistoryPages): HistoryWindow {
+/** Makes the next refetch start from the newest event. */
+export function clearHistoryPages(args: HistoryArgs): AppThunk {
+  return historyApi.util.updateQueryData("getHistory", args, () => ({ pages: [], pageParams: [] }));
+}
+
+export function toHistoryWindow({ pages, pageParams }: HistoryPages): HistoryWindow | undefined {
+  if (pages.length === 0) return undefined;
   return {
     events: pages.flatMap((page) => page.events),
     hasNewer: Boolean(pageParams[0]?.length),

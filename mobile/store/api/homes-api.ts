@@ -29,7 +29,7 @@ export const homesApi = api.injectEndpoints({
       // Realtime messages keep a closed home's dashboard current, so it reopens without a wait.
       keepUnusedDataFor: DAY_MS / SECOND_MS,
     }),
-    searchPlaces: build.query(defineRoute("GET /places", ({ places }) => places)),
+    searchPlaces: build.mutation(defineRoute("GET /places", ({ places }) => places)),
     createHome: build.mutation({ ...defineRoute("POST /homes"), onQueryStarted: addHome }),
     acceptInvite: build.mutation({
       ...defineRoute("POST /invites/accept"),
@@ -66,8 +66,7 @@ export const selectHomesQuery = homesApi.endpoints.getHomes.select();
 export const {
   useGetHomesQuery,
   useGetDashboardQuery,
-  useSearchPlacesQuery,
-  useLazySearchPlacesQuery,
+  useSearchPlacesMutation,
   useCreateHomeMutation,
   useAcceptInviteMutation,
   useUpdateHomeMutation,

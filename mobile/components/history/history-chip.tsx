@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { FilterChip } from "@/design-system";
+import type { HistorySelection } from "@/domain/history-selection";
+
+type HistoryChipProps = {
+  name: keyof HistorySelection;
+  /** Undefined while the filter is off. */
+  valueLabel: string | undefined;
+  onPress: () => void;
+};
+
+export function HistoryChip({ name, valueLabel, onPress }: HistoryChipProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.chip}>
+      <FilterChip
+        active={valueLabel !== undefined}
+        label={valueLabel ?? t(`history.filters.${name}.chip`)}
+        aria-label={t("history.filterLabel", {
+          filter: t(`history.filters.${name}.title`),
+          value: valueLabel ?? t(`history.filters.${name}.all`),
+        })}
+        onPress={onPress}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chip: { maxWidth: 220 } });

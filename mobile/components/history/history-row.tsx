@@ -1,0 +1,52 @@
+import { type HomeEvent, isAlert } from "@sillwatch/contract";
+import { memo, type ReactElement } from "react";
+import { type LayoutChangeEvent, View } from "react-native";
+import { EventRow } from "@/components/events/event-row";
+import { layout, RADII, SectionLabel, SIZES, Surface } from "@/design-system";
+import type { TimeFormat } from "@/i18n/TimeFormat";
+
+type HistoryRowProps = {
+  eventId: string;
+  /** Undefined while the event's page is out of the cache. */
+  event: HomeEvent | undefined;
+  dayHeading: string | undefined;
+  /** Measured heights by event id, so that a row without its event takes the same space. */
+  rowHeights: Map<string, number>;
+  userId: string | undefined;
+  timeFormat: TimeFormat;
+  onOpenAlert: (event: HomeEvent) => void;
+};
+
+export const HistoryRow = memo(function HistoryRow({
+  eventId,
+  event,
+  dayHeading,
+  rowHeights,
+  onOpenAlert,
+  ...rowProps
+}: HistoryRowProps): ReactElement {
+  function recordHeight({ nativeEvent }: LayoutChangeEvent): void {
+    const { height } = nativeEvent.layout;
+    // A hidden tab measures zero in a browser.
+    if (height > 0) rowHeights.set(eventId, height);
+  }
+
+  return (
+    <View style={layout.stack}>
+      {dayHeading ? <SectionLabel>{dayHeading}</SectionLabel> : null}
+      <View onLayout={recordHeight}>
+        {event ? (
+          <EventRow
+            event={event}
+            onPress={isAlert(event) ? onOpenAlert : undefined}
+            {...rowProps}
+          />
+        ) : (
+          <Surface
+            style={{ height: rowHeights.get(eventId) ?? SIZES.row, borderRadius: RADII.row }}
+          />
+        )}
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,74 @@
+import type { SensorActivity } from "@sillwatch/contract";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { getActiveRanges, getActivityCells } from "@/components/watch-over/activity-chart-view";
+import { Button, Card, HeatGrid, SPACING, Text } from "@/design-system";
+import { moment } from "@/i18n/moment";
+import type { TimeFormat } from "@/i18n/TimeFormat";
+
+type ActivityChartProps = { activity: SensorActivity; timeFormat: TimeFormat; nowMs: number };
+
+const AXIS_LABELS = ["0", "6", "12", "18", "24"];
+const LAST_HOUR = 23;
+
+export function ActivityChart({ activity, timeFormat, nowMs }: ActivityChartProps): ReactElement {
+  const { t } = useTranslation();
+  const [showsText, setShowsText] = useState(false);
+  const { days, serverTime } = activity;
+  const fetchedHour = moment.tz(serverTime, timeFormat.timezone).hour();
+
+  function formatHours(countsByHour: number[]): string {
+    const ranges = getActiveRanges(countsByHour).map(({ startHour, endHour }) =>
+      t("watchOver.chart.hourRange", { from: `${startHour}:00`, to: `${endHour}:00` }),
+    );
+    return ranges.join(t("watchOver.chart.separator")) || t("watchOver.chart.noActivity");
+  }
+
+  const dayTexts = days.map(({ date, countsByHour }) => ({
+    day: timeFormat.formatDay(date, nowMs),
+    hours: formatHours(countsByHour),
+  }));
+  const description = dayTexts.map((dayText) => t("watchOver.chart.day", dayText)).join(" ");
+  const rows = days.map((day) => ({
+    label: timeFormat.formatWeekday(day.date),
+    cells: getActivityCells(day.countsByHour, day === days.at(-1) ? fetchedHour : LAST_HOUR),
+  }));
+
+  return (
+    <Card
+      title={t("watchOver.chart.title")}
+      trailing={
+        <View style={styles.toggle}>
+          <Button
+            variant="link"
+            label={t(showsText ? "watchOver.chart.showChart" : "watchOver.chart.showText")}
+            onPress={() => setShowsText(!showsText)}
+          />
+        </View>
+      }
+    >
+      {showsText ? (
+        dayTexts.map(({ day, hours }) => (
+          <View key={day} accessible>
+            <Text variant="control">{day}</Text>
+            <Text variant="mono" color="muted">
+              {hours}
+            </Text>
+          </View>
+        ))
+      ) : (
+        <HeatGrid
+          label={t("watchOver.chart.label", { days: description })}
+          rows={rows}
+          axisLabels={AXIS_LABELS}
+        />
+      )}
+    </Card>
+  );
+}
+
+// The target keeps its full size, but takes only the title's height in the layout.
+const styles = StyleSheet.create({
+  toggle: { marginVertical: -SPACING.row, marginRight: -SPACING.small },
+});
