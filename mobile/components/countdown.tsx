@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
-import { layout, ProgressBar, Text, type TextVariant, type Tone } from "@/design-system";
+import { StyleSheet, View } from "react-native";
+import { layout, ProgressBar, SPACING, Text, type TextVariant, type Tone } from "@/design-system";
 import { formatCountdown } from "@/i18n/TimeFormat";
 
 type CountdownProps = {
@@ -19,7 +19,7 @@ export function Countdown({
   tone,
 }: CountdownProps): ReactElement {
   return (
-    <>
+    <View style={styles.countdown}>
       <View accessible role="timer" style={layout.row}>
         <Text variant={labelVariant} style={layout.fill}>
           {label}
@@ -27,6 +27,10 @@ export function Countdown({
         <Text variant="countdown">{formatCountdown(remainingMs)}</Text>
       </View>
       <ProgressBar label={label} fraction={remainingMs / Math.max(totalMs, 1)} tone={tone} />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { gap: SPACING.tight, paddingBottom: SPACING.tight },
+});

@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@sillwatch/contract";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Columns } from "@/design-system";
+import { Button, IconButton } from "@/design-system";
 import { getSirenState } from "@/domain/alerts";
 import { AlertDetail } from "@/screens/alerts/alert-detail";
 import { ReviewSheet } from "@/screens/alerts/review-sheet";
@@ -10,24 +10,31 @@ import { useAlert } from "@/screens/alerts/use-alert";
 import { useHomeSummary } from "@/screens/hooks/use-homes";
 import { useServerNow } from "@/screens/hooks/use-time";
 import type { ScreenProps } from "@/screens/navigation/params";
-import { useOpenHome } from "@/screens/navigation/use-app-navigation";
+import { useGoBack, useOpenHome } from "@/screens/navigation/use-app-navigation";
 import { ShownSirenContext } from "@/screens/shell/alarm-bar";
 import { ScreenShell } from "@/screens/shell/screen-shell";
 
 export function AlertDetailScreen({ route }: ScreenProps<"AlertDetail">): ReactElement {
   const { t } = useTranslation();
+  const goBack = useGoBack();
   const openHome = useOpenHome();
   const resource = useAlert(route.params.alertId);
-  const home = useHomeSummary(resource.data?.homeId);
+  const homeId = resource.data?.homeId ?? route.params.homeId;
+  const home = useHomeSummary(homeId);
   const nowMs = useServerNow(SECOND_MS);
   const sirenState = resource.data ? getSirenState(resource.data, home, nowMs) : "none";
   // Holds its own id, because a tap on another push changes the route under an open sheet.
   const [reviewAlertId, setReviewAlertId] = useState<string | null>(null);
 
   return (
-    <ShownSirenContext value={sirenState === "sounding" ? resource.data?.homeId : undefined}>
+    <ShownSirenContext value={sirenState === "sounding" ? homeId : undefined}>
       <ScreenShell
         title={t("alert.title")}
+        action={
+          homeId !== undefined && (
+            <IconButton icon="home" label={t("alert.openHome")} onPress={() => openHome(homeId)} />
+          )
+        }
         resource={resource}
         timezone={resource.data?.timezone}
         footer={(alert) => (
@@ -35,20 +42,15 @@ export function AlertDetailScreen({ route }: ScreenProps<"AlertDetail">): ReactE
             {(sirenState === "sounding" || sirenState === "stopOverdue") && (
               <SilenceButton alertId={alert.id} />
             )}
-            <Columns>
-              {alert.reviewedAt === null && (
-                <Button
-                  variant={sirenState === "ended" || sirenState === "none" ? "primary" : "outline"}
-                  label={t("alert.review.action")}
-                  onPress={() => setReviewAlertId(alert.id)}
-                />
-              )}
+            {alert.reviewedAt === null ? (
               <Button
-                variant="outline"
-                label={t("alert.openHome")}
-                onPress={() => openHome(alert.homeId)}
+                variant={sirenState === "ended" || sirenState === "none" ? "primary" : "outline"}
+                label={t("alert.review.action")}
+                onPress={() => setReviewAlertId(alert.id)}
               />
-            </Columns>
+            ) : (
+              <Button variant="outline" label={t("common.done")} onPress={goBack} />
+            )}
           </>
         )}
       >

@@ -7,7 +7,7 @@ import { getArmStatusView } from "@/components/dashboard/arm-status-view";
 import { GatewayStatus } from "@/components/dashboard/gateway-status";
 import { HeroCard, IconText, Switch, Text, useAnnouncement } from "@/design-system";
 import { isSilencePending } from "@/domain/alerts";
-import { getRunningDelay, toHomeSummary } from "@/domain/protection";
+import { getRunningDelay, isFuture, toHomeSummary } from "@/domain/protection";
 import { joinTexts } from "@/i18n/keys";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 
@@ -36,7 +36,7 @@ export function ArmCard({
   const home = toHomeSummary(dashboard);
   const securitySensorCount = sensors.filter(({ watchOver }) => !watchOver).length;
   const view = getArmStatusView(home, { securitySensorCount, isLive, timeFormat, nowMs });
-  const delay = getRunningDelay(home, nowMs);
+  const delay = isFuture(home.sirenUntil, nowMs) ? null : getRunningDelay(home, nowMs);
   const isArmed = home.armState === "armed";
   useAnnouncement(t(view.headline?.key ?? view.valueKey));
 
@@ -66,7 +66,9 @@ export function ArmCard({
         )}
         {view.details.length > 0 && <Text variant="bodyMedium">{joinTexts(t, view.details)}</Text>}
       </View>
-      {gateway && <GatewayStatus gateway={gateway} timeFormat={timeFormat} nowMs={nowMs} />}
+      {gateway && (
+        <GatewayStatus gateway={gateway} isLive={isLive} timeFormat={timeFormat} nowMs={nowMs} />
+      )}
       {isSilencePending(dashboard, nowMs) && (
         <IconText icon="volume-high">{t("alert.stopping")}</IconText>
       )}

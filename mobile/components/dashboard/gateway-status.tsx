@@ -5,7 +5,13 @@ import { IconText } from "@/design-system";
 import { joinTexts } from "@/i18n/keys";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 
-type GatewayStatusProps = { gateway: Gateway; timeFormat: TimeFormat; nowMs: number };
+type GatewayStatusProps = {
+  gateway: Gateway;
+  /** False for cached data, which cannot say that the gateway is online now. */
+  isLive?: boolean;
+  timeFormat: TimeFormat;
+  nowMs: number;
+};
 
 const ICONS = {
   wifi: { online: "wifi", offline: "wifi-off" },
@@ -14,6 +20,7 @@ const ICONS = {
 
 export function GatewayStatus({
   gateway: { type, status, lastSeenAt },
+  isLive = true,
   timeFormat,
   nowMs,
 }: GatewayStatusProps): ReactElement | null {
@@ -22,7 +29,7 @@ export function GatewayStatus({
   const age = timeFormat.formatAgeInMinutes(lastSeenAt, nowMs);
   const time = timeFormat.formatDateTime(lastSeenAt, nowMs);
   const texts =
-    status === "online"
+    status === "online" && isLive
       ? [t("homes.gateway.online"), t("dashboard.gateway.seen", { age })]
       : [t("dashboard.gateway.lastSeen", { time }), age];
   return <IconText icon={ICONS[type][status]}>{joinTexts(t, texts)}</IconText>;

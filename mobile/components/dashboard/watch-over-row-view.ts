@@ -9,7 +9,7 @@ type WatchOverRowView = {
   /** A row without a tone is striped. */
   tone?: Tone;
   title: TextRef;
-  details: TextRef[];
+  description?: TextRef;
 };
 
 type WatchOverRowContext = { isGatewayOnline: boolean; timeFormat: TimeFormat; nowMs: number };
@@ -23,14 +23,14 @@ export function getWatchOverRowView(
     return {
       icon: "access-point-off",
       title: { key: "events.activityUnknown" },
-      details: [{ key: "events.equipmentUnreachable" }],
+      description: { key: "dashboard.watchOver.unreachable" },
     };
   }
   if (inactivityAlertedAt !== null) {
     const quietMs = nowMs - Date.parse(lastActivityAt ?? sensor.createdAt);
     const values = { duration: timeFormat.formatDuration(quietMs) };
     const title: TextRef = { key: "dashboard.watchOver.quiet", values };
-    return { icon: "clock-alert", tone: "red", title, details: [] };
+    return { icon: "clock-alert", tone: "red", title };
   }
 
   const age = lastActivityAt && timeFormat.formatAgeInMinutes(lastActivityAt, nowMs);
@@ -41,6 +41,6 @@ export function getWatchOverRowView(
     title: age
       ? { key: "dashboard.watchOver.active", values: { age } }
       : { key: "dashboard.watchOver.noActivityYet" },
-    details: time ? [{ key: "dashboard.watchOver.alertAt", values: { time } }] : [],
+    description: time ? { key: "dashboard.watchOver.alertAt", values: { time } } : undefined,
   };
 }

@@ -19,7 +19,7 @@ export type SensorRowContext = {
 
 const OPENING_ICONS = {
   door: { open: "door-open", closed: "door" },
-  window: { open: "window-open", closed: "window-closed" },
+  window: { open: "window-open-variant", closed: "window-closed-variant" },
 } as const;
 
 export function getSensorRowView(

@@ -83,8 +83,9 @@ export const dashboard = {
     active: "Activity {{age}}",
     noActivityYet: "No activity yet",
     quiet: "No activity for {{duration}}",
-    alertAt: "alert at {{time}}",
-    noAlerts: "no alerts are sent",
+    alertAt: "Alert at {{time}} if nothing moves",
+    unreachable: "The equipment is unreachable",
+    pausedThrough: "No inactivity alerts through {{date}}",
   },
   weather: {
     title: "Weather",

@@ -10,11 +10,11 @@ export const dashboard: Translation<"dashboard"> = {
     failed: "失敗",
     since: "{{time}}から",
     lastKnown: "最後に確認できた状態です",
-    guarding_other: "センサー{{count}}台中{{guardingCount}}台が警戒中",
+    guarding_other: "{{count}}台中{{guardingCount}}台が警戒中",
     notGuarding: "警報は鳴りません",
     waiting: {
-      armed: "ゲートウェイに警戒を指示しています",
-      disarmed: "ゲートウェイに解除を指示しています",
+      armed: "ゲートウェイに警戒を指示中です",
+      disarmed: "ゲートウェイに解除を指示中です",
     },
     overdue: { armed: "警戒の開始を確認できません", disarmed: "解除を確認できません" },
     overdueAdvice: {
@@ -67,7 +67,7 @@ export const dashboard: Translation<"dashboard"> = {
     mailOnly: "アプリを閉じている間、アラートはメールでのみ届きます。",
     unsupportedDetail:
       "このページを閉じている間は、メールかスマートフォンのアプリをご利用ください。",
-    unverified: "メールアドレスを確認してください",
+    unverified: "メールアドレスが未確認です",
     unverifiedDetail: "確認が済むまで、アラートはメールで届きません。",
   },
   sensors: {
@@ -81,9 +81,10 @@ export const dashboard: Translation<"dashboard"> = {
   watchOver: {
     active: "最後の動き {{age}}",
     noActivityYet: "まだ動きがありません",
-    quiet: "{{duration}}動きがありません",
+    quiet: "{{duration}}以上動きがありません",
     alertAt: "動きがなければ{{time}}に通知",
-    noAlerts: "通知は届きません",
+    unreachable: "機器と通信できません",
+    pausedThrough: "{{date}}まで見守りの通知は届きません",
   },
   weather: {
     title: "天気",

@@ -2,7 +2,7 @@ import { type Dashboard, SECOND_MS } from "@sillwatch/contract";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Banner } from "@/design-system";
-import { isFuture } from "@/domain/protection";
+import { getActiveWarnings } from "@/domain/warnings";
 import { useServerNow, useTimeFormat } from "@/screens/hooks/use-time";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
 
@@ -16,7 +16,7 @@ export const WarningBanner = memo(function WarningBanner({
   const navigation = useAppNavigation();
   const timeFormat = useTimeFormat(home.timezone);
   const nowMs = useServerNow(TICK_INTERVAL_MS);
-  const [warning, ...otherWarnings] = warnings.filter(({ expires }) => isFuture(expires, nowMs));
+  const [warning, ...otherWarnings] = getActiveWarnings(warnings, nowMs);
   if (!warning) return null;
 
   const time = timeFormat.formatDateTime(warning.expires, nowMs);

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getWatchOverRowView } from "@/components/dashboard/watch-over-row-view";
 import { SectionLabel, SettingRow } from "@/design-system";
 import { isFuture } from "@/domain/protection";
-import { joinTexts, translateText } from "@/i18n/keys";
+import { translateText } from "@/i18n/keys";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 import { useServerNow, useTimeFormat } from "@/screens/hooks/use-time";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
@@ -31,10 +31,9 @@ export function WatchOverSection({ dashboard }: { dashboard: Dashboard }): React
           icon="bag-suitcase"
           iconTone="sand"
           title={t("events.types.watchOverPaused")}
-          subline={joinTexts(t, [
-            t("events.pausedThrough", { date: timeFormat.formatLastDate(pausedUntil, nowMs) }),
-            t("dashboard.watchOver.noAlerts"),
-          ])}
+          description={t("dashboard.watchOver.pausedThrough", {
+            date: timeFormat.formatLastDate(pausedUntil, nowMs),
+          })}
           onPress={() =>
             navigation.navigate("WatchOver", { homeId: home.id, sensorId: firstSensor.id })
           }
@@ -60,7 +59,7 @@ const WatchOverRow = memo(function WatchOverRow({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const nowMs = useServerNow(MINUTE_MS);
-  const { icon, tone, title, details } = getWatchOverRowView(sensor, { ...context, nowMs });
+  const { icon, tone, title, description } = getWatchOverRowView(sensor, { ...context, nowMs });
   const { id: sensorId, homeId, name } = sensor;
   return (
     <SettingRow
@@ -69,7 +68,8 @@ const WatchOverRow = memo(function WatchOverRow({
       striped={tone === undefined}
       title={translateText(t, title)}
       titleColor={tone === "sand" ? "text" : "red"}
-      subline={joinTexts(t, [name, ...details])}
+      subline={name}
+      description={description && translateText(t, description)}
       onPress={() => navigation.navigate("WatchOver", { homeId, sensorId })}
     />
   );

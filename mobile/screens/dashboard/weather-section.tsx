@@ -1,9 +1,10 @@
 import { MINUTE_MS } from "@sillwatch/contract";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { WeatherRow } from "@/components/dashboard/weather-row";
 import { getWeatherProblemView, type WeatherData } from "@/components/dashboard/weather-row-view";
-import { Figure, ListRow, SectionLabel, SettingRow } from "@/design-system";
-import { joinTexts, translateText } from "@/i18n/keys";
+import { SectionLabel, SettingRow } from "@/design-system";
+import { translateText } from "@/i18n/keys";
 import { useServerNow, useTimeFormat } from "@/screens/hooks/use-time";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
 
@@ -11,11 +12,9 @@ export const WeatherSection = memo(function WeatherSection(data: WeatherData): R
   const { home, weather } = data;
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const problem = getWeatherProblemView(
-    data,
-    useTimeFormat(home.timezone),
-    useServerNow(MINUTE_MS),
-  );
+  const timeFormat = useTimeFormat(home.timezone);
+  const nowMs = useServerNow(MINUTE_MS);
+  const problem = getWeatherProblemView(data, timeFormat, nowMs);
   const openWeather = (): void => navigation.navigate("Weather", { homeId: home.id });
   return (
     <>
@@ -30,16 +29,11 @@ export const WeatherSection = memo(function WeatherSection(data: WeatherData): R
         />
       )}
       {!problem && weather && (
-        <ListRow
-          tone="teal"
-          icon="water"
-          title={t("dashboard.weather.today", { condition: weather.today.condition })}
-          subline={joinTexts(t, [
-            home.area ?? "",
-            `${weather.today.highC}° / ${weather.today.lowC}°`,
-            `${weather.today.precipitationPct}%`,
-          ])}
-          trailing={<Figure variant="figureLarge" value={`${weather.current.temperatureC}°`} />}
+        <WeatherRow
+          weather={weather}
+          area={home.area}
+          timeFormat={timeFormat}
+          nowMs={nowMs}
           onPress={openWeather}
         />
       )}

@@ -2,6 +2,7 @@ import { addSensorSchema, type Dashboard, type RouteInput, type Sensor } from "@
 import { useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { usePorts } from "@/composition/PortsProvider";
+import { isAccessRefused } from "@/domain/call-outcome";
 import { useWrite } from "@/screens/hooks/use-write";
 import { useWriteForm, type WriteForm } from "@/screens/hooks/use-write-form";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
@@ -51,11 +52,11 @@ export function useSensorPairing(
     },
   });
 
-  /** Resolves to false if the removal failed. */
+  /** Resolves to false if the sensor may still exist. */
   async function removeCreatedSensor(): Promise<boolean> {
     if (sensorId === undefined || !isUnpaired || existingSensorIds.includes(sensorId)) return true;
     const outcome = await remove.run({ sensorId });
-    return outcome.kind === "accepted";
+    return outcome.kind === "accepted" || isAccessRefused(outcome);
   }
 
   async function cancelPairing(): Promise<void> {

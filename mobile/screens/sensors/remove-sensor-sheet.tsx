@@ -25,8 +25,8 @@ export function RemoveSensorSheet({ sensor, onClose }: RemoveSensorSheetProps): 
 
   return (
     <WriteConfirmSheet
-      title={t("devices.sensor.removeTitle", { name: sensor.name })}
-      message={t("devices.sensor.removeMessage")}
+      title={t("devices.sensor.removeTitle")}
+      message={t("devices.sensor.removeMessage", { name: sensor.name })}
       confirmLabel={t("devices.sensor.removeConfirm")}
       write={remove}
       onConfirm={removeSensor}
