@@ -14,7 +14,7 @@ export type Deployment = Pick<TestServer, "database" | "mailbox"> & {
   databaseProxy: TcpProxy;
   smtpProxy: TcpProxy;
   adapters: AdapterBackend;
-  startSecondServer(): Promise<ServerProcess>;
+  startSecondServer(env?: Record<string, string>): Promise<ServerProcess>;
 };
 
 /** Creates the homes on a TestServer, then hands its port to a process until the test ends. */
