@@ -36,11 +36,23 @@ export class TimeFormat {
   }
 
   /** "14:30", or "14:30 JST". */
-  formatTime(instant: Instant, { seconds }: TimeOptions = {}): string {
+  formatTime(instant: Instant, options?: TimeOptions): string {
+    const time = this.formatClockTime(instant, options);
+    const zoneLabel = this.getZoneLabel(instant);
+    return zoneLabel ? `${time} ${zoneLabel}` : time;
+  }
+
+  /** "14:30", for a caller that shows the zone label separately. */
+  formatClockTime(instant: Instant, { seconds }: TimeOptions = {}): string {
+    return this.toHomeTime(instant).format(seconds ? "HH:mm:ss" : "HH:mm");
+  }
+
+  /** "JST", or undefined when the device's clock reads the same. */
+  getZoneLabel(instant: Instant): string | undefined {
     const homeTime = this.toHomeTime(instant);
-    const time = homeTime.format(seconds ? "HH:mm:ss" : "HH:mm");
-    if (homeTime.utcOffset() === moment.tz(instant, this.deviceTimezone).utcOffset()) return time;
-    return `${time} ${homeTime.zoneAbbr().replace(/^[+-]/, "UTC$&")}`;
+    const isSameClock =
+      homeTime.utcOffset() === moment.tz(instant, this.deviceTimezone).utcOffset();
+    return isSameClock ? undefined : homeTime.zoneAbbr().replace(/^[+-]/, "UTC$&");
   }
 
   /** "14:30" today, and otherwise "Mar 2, 14:30". */

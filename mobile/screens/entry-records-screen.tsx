@@ -31,7 +31,8 @@ function EntryRecords({ home }: { home: HomeWithRole }): ReactElement {
   const currentMonth = toLocalMonth(timeFormat.toLocalDate(nowMs));
   const [selectedMonth, setSelectedMonth] = useState<LocalMonth>();
   const month = selectedMonth ?? currentMonth;
-  const records = useResource(useGetEntryRecordsQuery({ homeId: home.id, month }));
+  const query = useGetEntryRecordsQuery({ homeId: home.id, month });
+  const records = useResource(query);
   const download = useWrite(useExportEntryRecordsMutation());
 
   async function exportMonth(): Promise<void> {

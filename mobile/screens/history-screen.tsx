@@ -72,6 +72,8 @@ export function HistoryScreen({ homeId }: TabScreenProps): ReactElement {
       }
       resource={history}
       timezone={home?.timezone}
+      role="group"
+      aria-label={t("history.listLabel")}
       data={slots}
       renderItem={renderSlot}
       emptyState={

@@ -42,7 +42,7 @@ export function WatchOverScreen({ route, navigation }: ScreenProps<"WatchOver">)
               isGatewayOffline={dashboard.gateway?.status === "offline"}
               {...timeProps}
             />
-            <ActivitySection sensor={sensor} isOwner={isOwner} {...timeProps} />
+            <ActivitySection sensor={sensor} dashboard={dashboard} {...timeProps} />
             <SettingRow
               icon={getSensorIcon(sensor)}
               iconTone="sand"

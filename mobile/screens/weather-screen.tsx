@@ -3,15 +3,18 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getWeatherProblemView } from "@/components/dashboard/weather-row-view";
 import { WarningCard } from "@/components/weather/warning-card";
+import { WeatherOffState } from "@/components/weather/weather-off-state";
 import { WeatherReport } from "@/components/weather/weather-report";
-import { Banner, Button, EmptyState, ListRow, SectionLabel, Text } from "@/design-system";
-import { isFuture } from "@/domain/protection";
+import { Banner, ListRow, SectionLabel } from "@/design-system";
+import { getActiveWarnings } from "@/domain/warnings";
 import { translateText } from "@/i18n/keys";
 import { useDashboard } from "@/screens/hooks/use-homes";
 import { useServerNow, useTimeFormat } from "@/screens/hooks/use-time";
 import type { ScreenProps } from "@/screens/navigation/params";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
 import { ScreenShell } from "@/screens/shell/screen-shell";
+
+type WeatherBodyProps = { dashboard: Dashboard; isLive: boolean };
 
 const TICK_INTERVAL_MS = 5 * SECOND_MS;
 
@@ -29,20 +32,15 @@ export function WeatherScreen({ route }: ScreenProps<"Weather">): ReactElement {
   );
 }
 
-function WeatherBody({
-  dashboard,
-  isLive,
-}: {
-  dashboard: Dashboard;
-  isLive: boolean;
-}): ReactElement {
+function WeatherBody({ dashboard, isLive }: WeatherBodyProps): ReactElement {
   const { home, weather } = dashboard;
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const nowMs = useServerNow(TICK_INTERVAL_MS);
   const timeFormat = useTimeFormat(home.timezone);
   const timeProps = { timeFormat, nowMs };
   const problem = getWeatherProblemView(dashboard, timeFormat, nowMs);
-  const warnings = dashboard.warnings.filter(({ expires }) => isFuture(expires, nowMs));
+  const warnings = getActiveWarnings(dashboard.warnings, nowMs);
 
   return (
     <>
@@ -58,6 +56,7 @@ function WeatherBody({
       {warnings.map((warning) => (
         <WarningCard key={warning.id} warning={warning} home={home} {...timeProps} />
       ))}
+      {weather && warnings.length > 0 && <SectionLabel>{t("weather.forecast")}</SectionLabel>}
       {weather && (
         <WeatherReport
           weather={weather}
@@ -67,29 +66,15 @@ function WeatherBody({
         />
       )}
       {problem && !weather && (
-        <EmptyState
-          icon={problem.icon}
-          title={t(problem.titleKey)}
-          message={translateText(t, problem.description)}
-        >
-          {dashboard.capabilities.weather && home.lat === null && <SetLocationAction home={home} />}
-        </EmptyState>
+        <WeatherOffState
+          problem={problem}
+          data={dashboard}
+          onSetLocation={() => navigation.navigate("HomeLocation", { homeId: home.id })}
+        />
       )}
       {isLive && !problem && warnings.length === 0 && (
         <ListRow icon="check" iconTone="quiet" title={t("weather.warnings.none")} />
       )}
     </>
-  );
-}
-
-function SetLocationAction({ home }: Pick<Dashboard, "home">): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useAppNavigation();
-  if (home.role !== "owner") return <Text color="muted">{t("weather.askOwner")}</Text>;
-  return (
-    <Button
-      label={t("weather.setLocation")}
-      onPress={() => navigation.navigate("HomeLocation", { homeId: home.id })}
-    />
   );
 }

@@ -20,7 +20,7 @@ export function TimezoneCard({
 }: TimezoneCardProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const timezones = isOpen ? listTimezones([timezone, deviceTimezone]) : [timezone];
+  const timezones = isOpen ? listTimezones(t, [timezone, deviceTimezone]) : [timezone];
   const options = getTimezoneOptions(t, timezones, nowMs);
   const { label = timezone, subline } = options[0] ?? {};
   const title = t("homes.timezone.title");

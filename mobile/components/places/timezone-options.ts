@@ -2,13 +2,11 @@ import type { TFunction } from "i18next";
 import type { SheetOption } from "@/design-system";
 import { moment } from "@/i18n/moment";
 
-/** The translated names of common zones. Other zones take the city in their identifier. */
-type TimezoneNames = Partial<Record<string, string>>;
-
-/** Returns `suggestedTimezones`, and then every zone that a country uses. */
-export function listTimezones(suggestedTimezones: string[]): string[] {
+/** Returns `suggestedTimezones`, the common zones, and then every zone that a country uses. */
+export function listTimezones(t: TFunction, suggestedTimezones: string[]): string[] {
+  const commonTimezones = Object.keys(getTimezoneNames(t));
   const timezones = moment.tz.countries().flatMap((country) => moment.tz.zonesForCountry(country));
-  return [...new Set([...suggestedTimezones, ...timezones.sort(), "UTC"])];
+  return [...new Set([...suggestedTimezones, ...commonTimezones, ...timezones.sort(), "UTC"])];
 }
 
 export function getTimezoneOptions(
@@ -16,7 +14,7 @@ export function getTimezoneOptions(
   timezones: string[],
   nowMs: number,
 ): SheetOption<string>[] {
-  const names: TimezoneNames = t("homes.timezone.names", { returnObjects: true });
+  const names = getTimezoneNames(t);
   return timezones.map((timezone) => {
     const localTime = moment.tz(nowMs, timezone);
     const offset = localTime.format("Z");
@@ -28,4 +26,9 @@ export function getTimezoneOptions(
       keywords: `${localTime.zoneAbbr()} UTC${shortOffset} GMT${shortOffset}`,
     };
   });
+}
+
+/** Only common zones are translated. The others take the city in their identifier. */
+function getTimezoneNames(t: TFunction): Partial<Record<string, string>> {
+  return t("homes.timezone.names", { returnObjects: true });
 }

@@ -29,33 +29,43 @@ export const EntryDayCard = memo(function EntryDayCard({
 
   return (
     <Card title={title} trailing={summary}>
-      <Columns minColumnWidth={116}>
-        {OPERATIONS.map(({ name, icon, color }) => {
-          const operation = day[name];
-          return (
-            <View key={name} accessible>
-              <IconText
-                icon={icon}
-                iconSize={14}
-                variant="monoLabel"
-                color={operation ? color : "muted"}
-              >
-                {t(`records.${name}`)}
-              </IconText>
-              <Text variant="heading" color={operation ? "text" : "muted"}>
-                {operation ? timeFormat.formatTime(operation.occurredAt) : t("records.notRecorded")}
-              </Text>
-              {operation?.userName ? (
-                <Text variant="caption" color="muted">
-                  {operation.userName}
+      {(day.firstDisarm || day.lastArm) && (
+        <Columns minColumnWidth={116}>
+          {OPERATIONS.map(({ name, icon, color }) => {
+            const operation = day[name];
+            return (
+              <View key={name} accessible>
+                <IconText
+                  icon={icon}
+                  iconSize={14}
+                  variant="monoLabel"
+                  color={operation ? color : "muted"}
+                >
+                  {t(`records.${name}`)}
+                </IconText>
+                <Text variant="heading" color={operation ? "text" : "muted"}>
+                  {operation
+                    ? timeFormat.formatTime(operation.occurredAt)
+                    : t("records.notRecorded")}
                 </Text>
-              ) : null}
-            </View>
-          );
-        })}
-      </Columns>
+                {operation?.userName ? (
+                  <Text variant="caption" color="muted">
+                    {operation.userName}
+                  </Text>
+                ) : null}
+              </View>
+            );
+          })}
+        </Columns>
+      )}
       {day.alarmCount > 0 && (
-        <Badge tone="red" icon="bell-ring" label={t("records.alarms", { count: day.alarmCount })} />
+        <View style={layout.wrap}>
+          <Badge
+            tone="red"
+            icon="bell-ring"
+            label={t("records.alarms", { count: day.alarmCount })}
+          />
+        </View>
       )}
     </Card>
   );

@@ -18,18 +18,22 @@ export function ActivityChart({ activity, timeFormat, nowMs }: ActivityChartProp
   const { days, serverTime } = activity;
   const fetchedHour = moment.tz(serverTime, timeFormat.timezone).hour();
 
-  function formatHours(countsByHour: number[]): string {
+  function formatRanges(countsByHour: number[]): string[] {
     const ranges = getActiveRanges(countsByHour).map(({ startHour, endHour }) =>
-      t("watchOver.chart.hourRange", { from: `${startHour}:00`, to: `${endHour}:00` }),
+      t("watchOver.chart.hourRange", { from: startHour, to: endHour }),
     );
-    return ranges.join(t("watchOver.chart.separator")) || t("watchOver.chart.noActivity");
+    return ranges.length > 0 ? ranges : [t("watchOver.chart.noActivity")];
   }
 
   const dayTexts = days.map(({ date, countsByHour }) => ({
     day: timeFormat.formatDay(date, nowMs),
-    hours: formatHours(countsByHour),
+    ranges: formatRanges(countsByHour),
   }));
-  const description = dayTexts.map((dayText) => t("watchOver.chart.day", dayText)).join(" ");
+  const description = dayTexts
+    .map(({ day, ranges }) =>
+      t("watchOver.chart.day", { day, hours: ranges.join(t("watchOver.chart.separator")) }),
+    )
+    .join(" ");
   const rows = days.map((day) => ({
     label: timeFormat.formatWeekday(day.date),
     cells: getActivityCells(day.countsByHour, day === days.at(-1) ? fetchedHour : LAST_HOUR),
@@ -49,12 +53,16 @@ export function ActivityChart({ activity, timeFormat, nowMs }: ActivityChartProp
       }
     >
       {showsText ? (
-        dayTexts.map(({ day, hours }) => (
+        dayTexts.map(({ day, ranges }) => (
           <View key={day} accessible>
             <Text variant="control">{day}</Text>
-            <Text variant="mono" color="muted">
-              {hours}
-            </Text>
+            <View style={styles.ranges}>
+              {ranges.map((range) => (
+                <Text key={range} variant="mono" color="muted">
+                  {range}
+                </Text>
+              ))}
+            </View>
           </View>
         ))
       ) : (
@@ -68,7 +76,8 @@ export function ActivityChart({ activity, timeFormat, nowMs }: ActivityChartProp
   );
 }
 
-// The target keeps its full size, but takes only the title's height in the layout.
 const styles = StyleSheet.create({
+  // The target keeps its full size, but takes only the title's height in the layout.
   toggle: { marginVertical: -SPACING.row, marginRight: -SPACING.small },
+  ranges: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.row },
 });

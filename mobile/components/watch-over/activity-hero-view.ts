@@ -9,8 +9,9 @@ export type ActivityHeroView = {
   tone?: Tone;
   detection: TextRef;
   isUnreachable: boolean;
-  status: TextRef | null;
-  statusDetail?: TextRef;
+  /** Why no alert will come. */
+  suspension?: TextRef;
+  status?: TextRef;
 };
 
 type Formatters = Record<"formatTime" | "formatLastDate", (time: IsoDateTime) => string>;
@@ -23,7 +24,7 @@ export function getActivityHeroView(
 ): ActivityHeroView {
   const { name, lastEvent, inactivityAlertedAt, inactivityDueAt } = sensor;
   const pausedUntil = home.watchOverPausedUntil;
-  const isUnreachable = gateway?.status !== "online" || !isSensorReachable(sensor);
+  const isUnreachable = isActivityUnknown(sensor, gateway);
   const detection: TextRef = lastEvent
     ? {
         key: `watchOver.detections.${lastEvent.type}`,
@@ -32,12 +33,12 @@ export function getActivityHeroView(
     : { key: "watchOver.nothingDetected", values: { sensor: name } };
   const view = { detection, isUnreachable };
 
-  if (!sensor.watchOver) return { ...view, status: { key: "watchOver.status.off" } };
+  if (!sensor.watchOver) return { ...view, suspension: { key: "watchOver.status.off" } };
   if (pausedUntil !== null && isFuture(pausedUntil, nowMs)) {
     return {
       ...view,
-      status: { key: "watchOver.status.paused", values: { date: formatLastDate(pausedUntil) } },
-      statusDetail: { key: "watchOver.status.pausedDetail" },
+      suspension: { key: "watchOver.status.paused", values: { date: formatLastDate(pausedUntil) } },
+      status: { key: "watchOver.status.pausedDetail" },
     };
   }
   if (inactivityAlertedAt !== null) {
@@ -49,6 +50,10 @@ export function getActivityHeroView(
   return {
     ...view,
     tone: isUnreachable ? undefined : "sand",
-    status: time ? { key: "watchOver.status.watching", values: { time } } : null,
+    status: time ? { key: "watchOver.status.watching", values: { time } } : undefined,
   };
+}
+
+export function isActivityUnknown(sensor: Sensor, gateway: Dashboard["gateway"]): boolean {
+  return gateway?.status !== "online" || !isSensorReachable(sensor);
 }

@@ -1,8 +1,8 @@
-import type { Dashboard, IsoDateTime, Sensor } from "@sillwatch/contract";
+import { type Dashboard, type IsoDateTime, MINUTE_MS, type Sensor } from "@sillwatch/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getActivityHeroView } from "@/components/watch-over/activity-hero-view";
-import { HeroCard, Text } from "@/design-system";
+import { HeroCard, IconText, Text } from "@/design-system";
 import { translateText } from "@/i18n/keys";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 
@@ -28,9 +28,14 @@ export function ActivityHero({
     return t("watchOver.timeOnDate", { time, date: timeFormat.formatDate(date, nowMs) });
   }
 
+  function formatAge(instant: IsoDateTime): string {
+    const isRecent = nowMs - Date.parse(instant) < MINUTE_MS;
+    return isRecent ? t("watchOver.justNow") : timeFormat.formatAge(instant, nowMs);
+  }
+
   const formatLastDate = (until: IsoDateTime): string => timeFormat.formatLastDate(until, nowMs);
   const view = getActivityHeroView(sensor, dashboard, { formatTime, formatLastDate }, nowMs);
-  const age = sensor.lastActivityAt && timeFormat.formatAgeInMinutes(sensor.lastActivityAt, nowMs);
+  const age = sensor.lastActivityAt && formatAge(sensor.lastActivityAt);
   return (
     <HeroCard
       tone={view.tone}
@@ -44,12 +49,16 @@ export function ActivityHero({
           {t("watchOver.status.unreachable")}
         </Text>
       )}
+      {view.suspension && (
+        <IconText icon="pause-circle" iconSize={22} variant="button">
+          {translateText(t, view.suspension)}
+        </IconText>
+      )}
       {view.status && (
         <Text variant="monoBold" color={view.tone === "red" ? "red" : "text"}>
           {translateText(t, view.status)}
         </Text>
       )}
-      {view.statusDetail && <Text variant="caption">{translateText(t, view.statusDetail)}</Text>}
     </HeroCard>
   );
 }

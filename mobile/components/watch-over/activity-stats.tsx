@@ -4,22 +4,31 @@ import { useTranslation } from "react-i18next";
 import { type Stat, StatTiles } from "@/design-system";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 
-type ActivityStatsProps = { activity: SensorActivity; timeFormat: TimeFormat; nowMs: number };
+type ActivityStatsProps = {
+  activity: SensorActivity;
+  isUnreachable: boolean;
+  timeFormat: TimeFormat;
+  nowMs: number;
+};
 
 const NO_VALUE = { value: "–", color: "muted" } as const;
 
-export function ActivityStats({ activity, timeFormat, nowMs }: ActivityStatsProps): ReactElement {
+export function ActivityStats({
+  activity,
+  isUnreachable,
+  timeFormat,
+  nowMs,
+}: ActivityStatsProps): ReactElement {
   const { t } = useTranslation();
   const { firstActivityTodayAt, usualFirstActivityTime, longestGapHours, serverTime } = activity;
-  const [firstTime = "", zoneLabel] = timeFormat
-    .formatTime(firstActivityTodayAt ?? nowMs)
-    .split(" ");
+  const zoneLabel = timeFormat.getZoneLabel(nowMs);
   const unit = zoneLabel && ` ${zoneLabel}`;
 
   function getTodayFigure(): Omit<Stat, "label"> {
     if (timeFormat.toLocalDate(serverTime) < timeFormat.toLocalDate(nowMs)) return NO_VALUE;
-    if (firstActivityTodayAt === null) return { value: t("watchOver.stats.notYet") };
-    return { value: firstTime, unit };
+    if (firstActivityTodayAt)
+      return { value: timeFormat.formatClockTime(firstActivityTodayAt), unit };
+    return isUnreachable ? NO_VALUE : { value: t("watchOver.stats.notYet") };
   }
 
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatTemperature, getConditionView } from "@/components/weather/weather-view";
 import { Card, Figure, IconText, layout, Text } from "@/design-system";
 import type { ForecastDay } from "@/domain/weather";
@@ -17,7 +17,7 @@ export function ForecastCard({ day, forecast, dateLabel }: ForecastCardProps): R
     { label: t("weather.precipitation"), value: `${Math.round(forecast.precipitationPct)}%` },
   ];
   return (
-    <Card style={{ flexGrow: 1 }}>
+    <Card style={styles.card}>
       <View>
         <Text variant="label" headingLevel={2}>
           {t(`weather.days.${day}`)}
@@ -42,3 +42,5 @@ export function ForecastCard({ day, forecast, dateLabel }: ForecastCardProps): R
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { flexGrow: 1 } });

@@ -1,8 +1,9 @@
 export const history = {
+  listLabel: "Events, newest first",
   emptyTitle: "No events yet",
   emptyMessage: "Detections, arming and disarming appear here as they happen.",
   noMatchTitle: "No events match these filters",
-  noMatchMessage: "Events are kept for {{months}} months.",
+  noMatchMessage: "Try fewer filters or other days. Events are kept for {{months}} months.",
   clearFilters: "Clear filters",
   newEvents_one: "{{count}} new event",
   newEvents_other: "{{count}} new events",

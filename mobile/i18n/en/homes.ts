@@ -25,7 +25,7 @@ export const homes = {
   },
   form: {
     name: "Name",
-    nameHint: "Alerts use this name, so pick one that everyone will recognise.",
+    nameHint: "Everyone sees this name in alerts.",
   },
   place: {
     title: "Location",

@@ -1,5 +1,6 @@
 export const watchOver = {
   lastActivity: "Last activity",
+  justNow: "Just now",
   noActivity: "None yet",
   detections: {
     open: "{{sensor}} opened at {{time}}",
@@ -14,7 +15,7 @@ export const watchOver = {
     alerted: "No activity: alert raised at {{time}}",
     alertedUnknown: "Alert raised at {{time}}",
     paused: "Paused through {{date}}",
-    pausedDetail: "No alerts are sent. It resumes by itself the next day.",
+    pausedDetail: "No alerts until it resumes by itself",
     off: "Watch-over is off for this sensor",
     unreachable: "Equipment unreachable, so activity since then is unknown",
   },
@@ -29,7 +30,7 @@ export const watchOver = {
     title: "Last 7 days",
     label: "Hours with activity. {{days}}",
     day: "{{day}}: {{hours}}.",
-    hourRange: "{{from}}–{{to}}",
+    hourRange: "{{from}}:00–{{to}}:00",
     separator: ", ",
     noActivity: "no activity",
     showText: "Show as text",

@@ -1,4 +1,5 @@
 export const weather = {
+  forecast: "Forecast",
   now: "Now",
   lastKnown: "Last known",
   updated: "Updated {{age}}",

@@ -1,10 +1,11 @@
 import type { Translation } from "@/i18n/keys";
 
 export const history: Translation<"history"> = {
-  emptyTitle: "まだ履歴はありません",
+  listLabel: "履歴（新しい順）",
+  emptyTitle: "履歴はまだありません",
   emptyMessage: "センサーの検知や警戒・解除の操作が、ここに表示されます。",
-  noMatchTitle: "条件に合う履歴はありません",
-  noMatchMessage: "履歴の保存期間は{{months}}か月です。",
+  noMatchTitle: "該当する履歴なし",
+  noMatchMessage: "条件を変えてお試しください。保存期間は{{months}}か月です。",
   clearFilters: "条件をクリア",
   newEvents_other: "新着{{count}}件",
   showNewest: "最新に戻る",

@@ -27,7 +27,7 @@ export const homes: Translation<"homes"> = {
   },
   form: {
     name: "名前",
-    nameHint: "アラートに表示されます。全員にわかる名前にしましょう。",
+    nameHint: "メンバー全員のアラートに表示されます。",
   },
   place: {
     title: "場所",
@@ -45,7 +45,7 @@ export const homes: Translation<"homes"> = {
       "場所が見つかりません。近くの市区町村か、35.65, 139.65 のような緯度経度をお試しください。",
     confirmTitle: "場所を確認",
     noneOfThese: "この中にはない",
-    positionSet: "天気と気象警報の場所を設定しました",
+    positionSet: "この場所の天気を表示します",
     weatherOff: "場所が決まるまで、天気と気象警報は届きません。",
   },
   timezone: {

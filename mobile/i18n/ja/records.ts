@@ -10,7 +10,7 @@ export const records: Translation<"records"> = {
   openings_other: "開閉{{count, number}}回",
   alarms_other: "警報{{count, number}}件",
   emptyDay: "記録なし",
-  emptyTitle: "この月の記録はありません",
+  emptyTitle: "この月の記録なし",
   emptyMessage: "日ごとの最初の解除、最後の警戒、開閉回数、警報がここに表示されます。",
   openingsNote: "センサーでは誰が開けたかはわからないため、開閉は回数のみ記録します。",
   fileTitle: "{{home}} 入退室記録 {{month}}",

@@ -2,6 +2,7 @@ import type { Translation } from "@/i18n/keys";
 
 export const watchOver: Translation<"watchOver"> = {
   lastActivity: "最後の動き",
+  justNow: "たった今",
   noActivity: "記録なし",
   detections: {
     open: "{{time}}に{{sensor}}が開きました",
@@ -13,15 +14,15 @@ export const watchOver: Translation<"watchOver"> = {
   nothingDetected: "{{sensor}}はまだ何も検知していません",
   status: {
     watching: "動きがなければ{{time}}にアラート",
-    alerted: "動きがないため{{time}}にアラートを出しました",
-    alertedUnknown: "{{time}}にアラートを出しました",
+    alerted: "動きがなく、{{time}}にアラート発生",
+    alertedUnknown: "{{time}}にアラート発生",
     paused: "{{date}}まで一時停止中",
-    pausedDetail: "アラートは送られません。翌日から自動で再開します。",
+    pausedDetail: "自動で再開するまでアラートは届きません",
     off: "このセンサーの見守りはオフです",
     unreachable: "機器と通信できないため、その後の動きは不明です",
   },
   stats: {
-    today: "今日の開始",
+    today: "今日の起床",
     usual: "いつもは",
     longestGap: "最長の間隔",
     notYet: "まだ",
@@ -31,7 +32,7 @@ export const watchOver: Translation<"watchOver"> = {
     title: "過去7日間",
     label: "動きのあった時間帯。{{days}}",
     day: "{{day}}：{{hours}}。",
-    hourRange: "{{from}}〜{{to}}",
+    hourRange: "{{from}}〜{{to}}時",
     separator: "、",
     noActivity: "動きなし",
     showText: "文字で表示",
@@ -45,7 +46,7 @@ export const watchOver: Translation<"watchOver"> = {
     message:
       "旅行や入院のときに使います。停止中はこのホームの見守りアラートがすべて止まり、そのことがメンバー全員に表示されます。",
     until: "留守の最終日",
-    hint: "この日が終わると、見守りは自動で再開します。",
+    hint: "翌日の0時に自動で再開します。",
     placeholder: "日付を選択",
     confirm: "一時停止する",
     change: "日付を変更",

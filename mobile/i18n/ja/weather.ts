@@ -1,6 +1,7 @@
 import type { Translation } from "@/i18n/keys";
 
 export const weather: Translation<"weather"> = {
+  forecast: "天気予報",
   now: "現在",
   lastKnown: "最後に取得した天気",
   updated: "最終更新 {{age}}",

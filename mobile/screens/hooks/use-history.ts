@@ -69,7 +69,7 @@ export function useHistory(homeId: string, filter: HistoryFilter): HistoryResour
   function setHolding(isHolding: boolean): void {
     const newestEvent = merged?.events[0];
     if (!isHolding) setHold(null);
-    else if (activeHold === null && newestEvent) {
+    else if (activeHold === null && !needsFirstPage && newestEvent) {
       setHold({ filter, newestEvent, liveEventIds: new Set(liveEvents.map(({ id }) => id)) });
     }
   }

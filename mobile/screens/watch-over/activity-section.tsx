@@ -1,8 +1,9 @@
-import { MINUTE_MS, type Sensor } from "@sillwatch/contract";
+import { type Dashboard, MINUTE_MS, type Sensor } from "@sillwatch/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { getPeriodAdvice } from "@/components/sensors/period-view";
 import { ActivityChart } from "@/components/watch-over/activity-chart";
+import { isActivityUnknown } from "@/components/watch-over/activity-hero-view";
 import { ActivityStats } from "@/components/watch-over/activity-stats";
 import { Card, Text } from "@/design-system";
 import { translateText } from "@/i18n/keys";
@@ -14,7 +15,7 @@ import { useGetSensorActivityQuery } from "@/store/api/devices-api";
 
 type ActivitySectionProps = {
   sensor: Sensor;
-  isOwner: boolean;
+  dashboard: Dashboard;
   timeFormat: TimeFormat;
   nowMs: number;
 };
@@ -24,7 +25,7 @@ const POLLING_INTERVAL_MS = 5 * MINUTE_MS;
 
 export function ActivitySection({
   sensor,
-  isOwner,
+  dashboard: { home, gateway },
   ...timeProps
 }: ActivitySectionProps): ReactElement {
   const { t } = useTranslation();
@@ -36,11 +37,15 @@ export function ActivitySection({
 
   return (
     <>
-      <ActivityStats activity={activity} {...timeProps} />
+      <ActivityStats
+        activity={activity}
+        isUnreachable={isActivityUnknown(sensor, gateway)}
+        {...timeProps}
+      />
       <ActivityChart activity={activity} {...timeProps} />
       <Card accent="sand" title={t("watchOver.period")}>
         <Text>{translateText(t, getPeriodAdvice(activity, sensor.watchOverHours))}</Text>
-        {isOwner && <PeriodPicker sensor={sensor} />}
+        {home.role === "owner" && <PeriodPicker sensor={sensor} />}
       </Card>
     </>
   );

@@ -24,10 +24,11 @@ export const historyApi = api.injectEndpoints({
       infiniteQueryOptions: {
         initialPageParam: [],
         maxPages: MAX_HISTORY_PAGES,
-        getNextPageParam: ({ nextCursor }, _pages, cursors) =>
-          nextCursor === null ? undefined : [...cursors, nextCursor],
-        getPreviousPageParam: (_page, _pages, cursors) =>
-          cursors.length === 0 ? undefined : cursors.slice(0, -1),
+        // Both also run on the empty data that `clearHistoryPages` leaves.
+        getNextPageParam: (page: EventPage | undefined, _pages, cursors) =>
+          page?.nextCursor ? [...cursors, page.nextCursor] : undefined,
+        getPreviousPageParam: (_page, _pages, cursors: CursorStack | undefined) =>
+          cursors?.length ? cursors.slice(0, -1) : undefined,
       },
       providesTags: provideHomeTag("History"),
       async onQueryStarted({ homeId }, { dispatch, queryFulfilled }): Promise<void> {
