@@ -136,9 +136,11 @@ test("Frozen after sleep: another member's disarm shows on return", async ({
 }) => {
   const { home, members } = await createHome(server, { memberCount: 1 });
   let isSuspended = false;
+  const droppedMessages = [];
   await page.routeWebSocket(/socket\.io/, (socket) =>
     socket.connectToServer().onMessage((message) => {
-      if (!isSuspended) socket.send(message);
+      if (isSuspended) droppedMessages.push(message);
+      else socket.send(message);
     }),
   );
   const setVisibility = (value) =>
@@ -153,6 +155,7 @@ test("Frozen after sleep: another member's disarm shows on return", async ({
   await setVisibility("hidden");
   isSuspended = true;
   await home.disarm();
+  await expect.poll(() => droppedMessages.join()).toContain('"armPending":false');
   await expect(getArmToggle(page)).toBeChecked();
   isSuspended = false;
   await setVisibility("visible");

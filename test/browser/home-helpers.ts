@@ -1,11 +1,12 @@
 import type { Page } from "@playwright/test";
 import type { TestServer } from "../harness/browser";
 
-export { getButton } from "./account-helpers";
-
 export const OFFLINE_BAR = /^Offline — last updated \d\d:\d\d$/;
 
 export const getArmToggle = (page: Page) => page.getByRole("switch", { name: "Arm", exact: true });
+
+export const getButton = (page: Page, name: string | RegExp) =>
+  page.getByRole("button", { name, exact: true });
 
 /** Ignores the screens that stay mounted beneath the focused one. */
 export const getVisibleText = (page: Page, text: string | RegExp) =>
