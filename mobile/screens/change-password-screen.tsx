@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IntroCard } from "@/components/auth/intro-card";
 import { FormPasswordField } from "@/components/form/form-fields";
+import { SubmitButton } from "@/components/form/submit-button";
 import { usePorts } from "@/composition/PortsProvider";
-import { Banner, Button } from "@/design-system";
+import { Button } from "@/design-system";
 import { useWriteForm } from "@/screens/hooks/use-write-form";
 import type { ScreenProps } from "@/screens/navigation/params";
 import { useGoBack } from "@/screens/navigation/use-app-navigation";
@@ -39,13 +40,7 @@ export function ChangePasswordScreen({ route }: ScreenProps<"ChangePassword">): 
   return (
     <ScreenShell
       title={t(isChange ? "account.password.change" : "account.password.set")}
-      footer={
-        <Button
-          label={t("account.password.submit")}
-          busy={form.isSubmitting}
-          onPress={form.submit}
-        />
-      }
+      footer={<SubmitButton label={t("account.password.submit")} form={form} />}
     >
       <IntroCard
         icon="key"
@@ -77,7 +72,6 @@ export function ChangePasswordScreen({ route }: ScreenProps<"ChangePassword">): 
         enterKeyHint="done"
         onSubmitEditing={form.submit}
       />
-      {form.errorMessage ? <Banner tone="red" message={form.errorMessage} /> : null}
       {reason && <Button variant="link" label={t("account.password.skip")} onPress={goBack} />}
       <DiscardGuard hasUnsavedChanges={form.hasUnsavedChanges} />
     </ScreenShell>

@@ -6,7 +6,8 @@ import { BrandHero, FeatureTiles } from "@/components/auth/brand-hero";
 import { PromptLink } from "@/components/auth/prompt-link";
 import { FormEmailField } from "@/components/form/form-email-field";
 import { FormPasswordField } from "@/components/form/form-fields";
-import { Banner, Button, Frame, layout } from "@/design-system";
+import { SubmitButton } from "@/components/form/submit-button";
+import { Button, Frame, layout } from "@/design-system";
 import { useWriteForm } from "@/screens/hooks/use-write-form";
 import type { ScreenProps } from "@/screens/navigation/params";
 import { useSignInMutation } from "@/store/api/account-api";
@@ -58,8 +59,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">): Reac
             />
           </View>
         </View>
-        {form.errorMessage ? <Banner tone="red" message={form.errorMessage} /> : null}
-        <Button label={t("auth.signIn")} busy={form.isSubmitting} onPress={form.submit} />
+        <SubmitButton label={t("auth.signIn")} form={form} />
         <Button
           variant="outline"
           label={t("auth.magic.request")}

@@ -5,7 +5,7 @@ import { BrandHero } from "@/components/auth/brand-hero";
 import { PromptLink } from "@/components/auth/prompt-link";
 import { FormEmailField } from "@/components/form/form-email-field";
 import { FormPasswordField, FormTextField } from "@/components/form/form-fields";
-import { Banner, Button } from "@/design-system";
+import { SubmitButton } from "@/components/form/submit-button";
 import { useWriteForm } from "@/screens/hooks/use-write-form";
 import type { ScreenProps } from "@/screens/navigation/params";
 import { ScreenShell } from "@/screens/shell/screen-shell";
@@ -23,7 +23,7 @@ export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">): Reac
   return (
     <ScreenShell
       title={t("auth.signUp")}
-      footer={<Button label={t("auth.signUp")} busy={form.isSubmitting} onPress={form.submit} />}
+      footer={<SubmitButton label={t("auth.signUp")} form={form} />}
     >
       <BrandHero />
       <FormTextField
@@ -54,7 +54,6 @@ export function SignUpScreen({ navigation, route }: ScreenProps<"SignUp">): Reac
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {form.errorMessage ? <Banner tone="red" message={form.errorMessage} /> : null}
       <PromptLink
         prompt={t("auth.hasAccount")}
         label={t("auth.signIn")}

@@ -17,7 +17,7 @@ export function BrandHero(): ReactElement {
   return (
     <View style={[layout.row, styles.brand]}>
       <Logo size={64} />
-      <View style={layout.fill}>
+      <View style={styles.name}>
         <Text variant="figureLarge" headingLevel={1}>
           {t("common.appName")}
         </Text>
@@ -50,7 +50,8 @@ export function FeatureTiles(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  brand: { gap: SPACING.row, paddingVertical: SPACING.row },
+  brand: { flexWrap: "wrap", gap: SPACING.row, paddingVertical: SPACING.row },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
   tile: {
     flexGrow: 1,
     gap: SPACING.hero,

@@ -1,7 +1,8 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DiscardSheet } from "@/components/form/discard-sheet";
-import { Banner, Button, Sheet } from "@/design-system";
+import { SubmitButton } from "@/components/form/submit-button";
+import { Sheet } from "@/design-system";
 
 type FormSheetProps = {
   title: string;
@@ -35,12 +36,7 @@ export function FormSheet({
       onClose={form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
     >
       {children}
-      {form.errorMessage ? <Banner tone="red" message={form.errorMessage} /> : null}
-      <Button
-        label={submitLabel ?? t("common.save")}
-        busy={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton label={submitLabel ?? t("common.save")} form={form} />
       <DiscardSheet
         visible={isConfirmingDiscard}
         onDiscard={onClose}

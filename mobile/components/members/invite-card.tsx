@@ -41,7 +41,7 @@ export function InviteCard({
           onPress={onRevoke}
         />
       </View>
-      <Columns minColumnWidth={120}>
+      <Columns minColumnWidth={138}>
         <Button
           compact
           variant="outline"

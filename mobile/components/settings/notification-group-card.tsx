@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import type { NotificationGroup } from "@/components/settings/notification-view";
-import { Card, layout, SPACING, Switch, Text } from "@/design-system";
+import { Card, SPACING, Switch, Text, useIsStacked } from "@/design-system";
 
 type NotificationGroupCardProps = {
   group: NotificationGroup;
@@ -17,10 +17,11 @@ export function NotificationGroupCard({
   onChange,
 }: NotificationGroupCardProps): ReactElement {
   const { t } = useTranslation();
+  const nameStyle = useIsStacked() ? styles.stackedName : styles.name;
   return (
     <Card accent={group.accent} style={styles.card}>
-      <View style={[styles.row, styles.header]}>
-        <Text variant="label" headingLevel={2} style={layout.fill}>
+      <View style={styles.row}>
+        <Text variant="label" headingLevel={2} style={nameStyle}>
           {t(`settings.notifications.groups.${group.name}`)}
         </Text>
         {CHANNELS.map((channel) => (
@@ -33,7 +34,7 @@ export function NotificationGroupCard({
       </View>
       {group.types.map((type) => (
         <View key={type} style={styles.row}>
-          <View style={styles.name}>
+          <View style={nameStyle}>
             <Text variant="bodyMedium">{t(`events.types.${type}`)}</Text>
             {type === "close" && (
               <Text variant="caption" color="muted">
@@ -60,9 +61,9 @@ export function NotificationGroupCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingRight: 12, paddingBottom: SPACING.gap },
-  header: { paddingBottom: SPACING.tight },
-  row: { flexDirection: "row", alignItems: "center" },
+  card: { gap: 0, paddingTop: 12, paddingRight: 12, paddingBottom: SPACING.gap },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
   name: { flex: 1, paddingVertical: SPACING.tight },
+  stackedName: { width: "100%", paddingTop: SPACING.small },
   column: { width: 62, alignItems: "center" },
 });

@@ -20,6 +20,7 @@ export type ListRowProps = Omit<SurfaceProps, "style"> & {
   sublineColor?: ContentColor;
   /** A sentence in the text face. */
   description?: string;
+  /** Omitted when large text needs its space. */
   icon?: IconName;
   /** Puts the icon on a tile of this tone. */
   iconTone?: Tone;
@@ -61,6 +62,7 @@ export function ListRow({
   return (
     <Surface style={[styles.row, !subline && styles.singleLine]} {...surfaceProps}>
       {icon &&
+        !isStacked &&
         (iconTone ? (
           <IconTile icon={icon} tone={iconTone} />
         ) : (

@@ -8,7 +8,7 @@ export const members = {
     unreachable_one: "{{count}} person would not be told",
     unreachable_other: "{{count}} people would not be told",
     advice:
-      "To be reached, a person needs push allowed or a confirmed e-mail address, with alarms switched on.",
+      "To be reached, a person needs push allowed or a confirmed address, with alarms switched on.",
   },
   channels: { push: "Push", mail: "Mail", both: "Push and mail", none: "Can't be reached" },
   unreachableSelf: "Alarms won't reach you",

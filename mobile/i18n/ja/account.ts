@@ -53,7 +53,7 @@ export const account: Translation<"account"> = {
   },
   about: {
     version: "Sillwatch {{version}}",
-    placeCredit: "地名データは GeoNames のものを CC BY 4.0 に基づいて使用しています。",
+    placeCredit: "地名の出典：GeoNames（CC BY 4.0）",
     placeSource: "GeoNames",
     placeLicense: "CC BY 4.0",
   },

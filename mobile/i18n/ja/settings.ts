@@ -17,9 +17,9 @@ export const settings: Translation<"settings"> = {
     },
   },
   noEntryDoor:
-    "猶予は出入口のセンサーにだけ適用されます。まだないため、センサーの画面で「出入口として使う」をオンにしてください。",
+    "出入口のセンサーがまだありません。猶予を使うには、センサーの画面で「出入口として使う」をオンにしてください。",
   voiceWarnings: "音声でお知らせ",
-  voiceWarningsHint: "ゲートウェイが気象警報を読み上げます",
+  voiceWarningsHint: "気象警報を読み上げます",
   rename: "ホームの名前を変更",
   homeName: "ホームの名前",
   location: "場所とタイムゾーン",
@@ -59,7 +59,7 @@ export const settings: Translation<"settings"> = {
     action: "ホームを削除",
     title: "ホームを削除しますか？",
     message:
-      "「{{name}}」を、履歴や入退室記録とともにメンバー全員から削除します。ゲートウェイとセンサーのペアリングも解除されます。この操作は取り消せません。",
+      "「{{name}}」の履歴と入退室記録はすべて削除され、機器のペアリングも解除されます。ほかのメンバーも使えなくなります。この操作は取り消せません。",
   },
   notifications: {
     title: "通知",

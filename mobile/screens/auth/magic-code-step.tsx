@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { IntroCard } from "@/components/auth/intro-card";
 import { MailedCodeField } from "@/components/auth/mailed-code-field";
+import { SubmitButton } from "@/components/form/submit-button";
 import { Button, SwitchRow } from "@/design-system";
 import { ResendCode } from "@/screens/auth/resend-code";
 import { useWrite } from "@/screens/hooks/use-write";
@@ -44,7 +45,7 @@ export function MagicCodeStep({
   return (
     <ScreenShell
       title={t(isPasswordForgotten ? "auth.magic.forgotTitle" : "auth.magic.title")}
-      footer={<Button label={t("auth.signIn")} busy={form.isSubmitting} onPress={form.submit} />}
+      footer={<SubmitButton label={t("auth.signIn")} form={form} />}
     >
       <IntroCard
         icon={showsLinkCode ? "login" : "email"}

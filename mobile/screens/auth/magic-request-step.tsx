@@ -3,7 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IntroCard } from "@/components/auth/intro-card";
 import { FormEmailField } from "@/components/form/form-email-field";
-import { Banner, Button } from "@/design-system";
+import { SubmitButton } from "@/components/form/submit-button";
+import { Button } from "@/design-system";
 import { useWriteForm } from "@/screens/hooks/use-write-form";
 import { ScreenShell } from "@/screens/shell/screen-shell";
 import { useRequestMagicCodeMutation } from "@/store/api/account-api";
@@ -34,9 +35,7 @@ export function MagicRequestStep({
   return (
     <ScreenShell
       title={t(isPasswordForgotten ? "auth.magic.forgotTitle" : "auth.magic.title")}
-      footer={
-        <Button label={t("auth.magic.request")} busy={form.isSubmitting} onPress={form.submit} />
-      }
+      footer={<SubmitButton label={t("auth.magic.request")} form={form} />}
     >
       <IntroCard
         icon={isPasswordForgotten ? "lock-reset" : "link-variant"}
@@ -50,7 +49,6 @@ export function MagicRequestStep({
         enterKeyHint="send"
         onSubmitEditing={form.submit}
       />
-      {form.errorMessage ? <Banner tone="red" message={form.errorMessage} /> : null}
       <Button variant="link" label={t("auth.magic.hasCode")} onPress={skipRequest} />
     </ScreenShell>
   );

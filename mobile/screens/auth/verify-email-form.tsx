@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IntroCard } from "@/components/auth/intro-card";
 import { MailedCodeField } from "@/components/auth/mailed-code-field";
-import { Button } from "@/design-system";
+import { SubmitButton } from "@/components/form/submit-button";
 import { ResendCode } from "@/screens/auth/resend-code";
 import { useWrite } from "@/screens/hooks/use-write";
 import { useWriteForm } from "@/screens/hooks/use-write-form";
@@ -26,9 +26,7 @@ export function VerifyEmailForm({ email, linkCode }: VerifyEmailFormProps): Reac
   return (
     <ScreenShell
       title={t("auth.verify.title")}
-      footer={
-        <Button label={t("auth.verify.submit")} busy={form.isSubmitting} onPress={form.submit} />
-      }
+      footer={<SubmitButton label={t("auth.verify.submit")} form={form} />}
     >
       <IntroCard
         icon="email"

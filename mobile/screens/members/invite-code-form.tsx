@@ -3,9 +3,9 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { IntroCard } from "@/components/auth/intro-card";
 import { FormCodeField } from "@/components/form/form-fields";
+import { SubmitButton } from "@/components/form/submit-button";
 import { INVITE_CODE_PATTERN } from "@/components/members/invite-card";
 import { usePorts } from "@/composition/PortsProvider";
-import { Banner, Button } from "@/design-system";
 import { useWriteForm } from "@/screens/hooks/use-write-form";
 import { useOpenHome } from "@/screens/navigation/use-app-navigation";
 import { ScreenShell } from "@/screens/shell/screen-shell";
@@ -30,9 +30,7 @@ export function InviteCodeForm({ linkCode }: { linkCode: string | undefined }): 
   return (
     <ScreenShell
       title={t("members.join.title")}
-      footer={
-        <Button label={t("members.join.submit")} busy={form.isSubmitting} onPress={form.submit} />
-      }
+      footer={<SubmitButton label={t("members.join.submit")} form={form} />}
     >
       <IntroCard
         icon="ticket-confirmation"
@@ -48,7 +46,6 @@ export function InviteCodeForm({ linkCode }: { linkCode: string | undefined }): 
         enterKeyHint="go"
         onSubmitEditing={form.submit}
       />
-      {form.errorMessage ? <Banner tone="red" message={form.errorMessage} /> : null}
     </ScreenShell>
   );
 }
