@@ -2,6 +2,8 @@ import type { Locator, Page } from "@playwright/test";
 import { expect, readLatestMail, TEST_PASSWORD, type TestServer } from "../harness/browser";
 import { getButton } from "./home-helpers";
 
+export { getButton };
+
 export function getField(page: Page, name: string): Locator {
   return page.getByRole("textbox", { name, exact: true });
 }

@@ -2,13 +2,13 @@ import { buildTapPath, createHome, expect, TEST_PASSWORD, test } from "../harnes
 
 test("a link that needs a session opens after the sign-in", async ({ page, server, openApp }) => {
   const { owner } = await createHome(server);
-  await openApp(null, { path: "invite?code=ABCD2345" });
+  await openApp(null, { path: "verify?code=12345678" });
 
   await page.getByRole("textbox", { name: "E-mail" }).fill(owner.email);
   await page.getByLabel("Password", { exact: true }).fill(TEST_PASSWORD);
   await page.getByRole("button", { name: "Sign in", exact: true }).click();
 
-  await expect(page).toHaveURL(/\/app\/invite\?code=ABCD2345$/);
+  await expect(page).toHaveURL(/\/app\/verify\?code=12345678$/);
   await page.getByRole("button", { name: "Back" }).click();
   await expect(page.getByRole("heading", { name: "Your homes" })).toBeVisible();
 });
