@@ -11,7 +11,6 @@ import { WeatherSection } from "@/screens/dashboard/weather-section";
 import { useDashboard, useHomeSummary } from "@/screens/hooks/use-homes";
 import type { TabScreenProps } from "@/screens/navigation/params";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
-import { ShownEntryDelayContext } from "@/screens/shell/alarm-bar";
 import { ScreenShell } from "@/screens/shell/screen-shell";
 
 export function DashboardScreen({ homeId }: TabScreenProps): ReactElement {
@@ -23,36 +22,34 @@ export function DashboardScreen({ homeId }: TabScreenProps): ReactElement {
 
   // Only one banner precedes the arm card, so that the toggle never needs scrolling to.
   return (
-    <ShownEntryDelayContext value={resource.data?.home.id}>
-      <ScreenShell
-        placement="tab"
-        title={home?.name ?? t("common.tabs.Dashboard")}
-        action={
-          <IconButton
-            icon="swap-horizontal"
-            label={t("dashboard.switchHome")}
-            onPress={() => navigation.navigate("HomeList", undefined, { pop: true })}
+    <ScreenShell
+      placement="tab"
+      title={home?.name ?? t("common.tabs.Dashboard")}
+      action={
+        <IconButton
+          icon="swap-horizontal"
+          label={t("dashboard.switchHome")}
+          onPress={() => navigation.navigate("HomeList", undefined, { pop: true })}
+        />
+      }
+      resource={resource}
+      timezone={home?.timezone}
+    >
+      {(dashboard) => (
+        <>
+          <WarningBanner home={dashboard.home} warnings={dashboard.warnings} />
+          <ArmSection dashboard={dashboard} isLive={resource.freshness === "live"} />
+          <UnreviewedAlerts alerts={dashboard.alerts} timezone={dashboard.home.timezone} />
+          <DeliveryNotices hasPushSender={dashboard.capabilities.push} />
+          <WatchOverSection dashboard={dashboard} />
+          <SensorSection dashboard={dashboard} />
+          <WeatherSection
+            home={dashboard.home}
+            weather={dashboard.weather}
+            capabilities={dashboard.capabilities}
           />
-        }
-        resource={resource}
-        timezone={home?.timezone}
-      >
-        {(dashboard) => (
-          <>
-            <WarningBanner home={dashboard.home} warnings={dashboard.warnings} />
-            <ArmSection dashboard={dashboard} isLive={resource.freshness === "live"} />
-            <UnreviewedAlerts alerts={dashboard.alerts} timezone={dashboard.home.timezone} />
-            <DeliveryNotices hasPushSender={dashboard.capabilities.push} />
-            <WatchOverSection dashboard={dashboard} />
-            <SensorSection dashboard={dashboard} />
-            <WeatherSection
-              home={dashboard.home}
-              weather={dashboard.weather}
-              capabilities={dashboard.capabilities}
-            />
-          </>
-        )}
-      </ScreenShell>
-    </ShownEntryDelayContext>
+        </>
+      )}
+    </ScreenShell>
   );
 }

@@ -23,7 +23,7 @@ async function submitSensor(page, serial) {
 
 test("an entry door pairs with the default settings", async ({ page, server, openApp }) => {
   const { device, getAddedSensors } = await openAddSensor({ page, server, openApp });
-  await page.getByRole("switch", { name: "Do you leave and come home through it?" }).click();
+  await page.getByRole("switch", { name: "Is it a door you leave by?" }).click();
   await expectAccessible(page);
 
   await submitSensor(page, device.serial);

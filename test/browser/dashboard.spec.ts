@@ -29,6 +29,15 @@ test("a declined permission shows a banner until it is allowed in settings", asy
   await expect(page.getByText("Alerts will not arrive")).toBeHidden();
 });
 
+test("a browser without push points to e-mail", async ({ page, server, openApp }) => {
+  const { homeId, owner } = await createHome(server);
+
+  await openApp(owner, { path: `homes/${homeId}`, pushPermission: "unsupported" });
+
+  await expect(page.getByText("This browser gets no push notifications")).toBeVisible();
+  await expect(page.getByText("rely on e-mail or the phone app")).toBeVisible();
+});
+
 test("an unconfirmed address has a banner that opens its confirmation", async ({
   page,
   server,

@@ -30,7 +30,9 @@ test("a disarm during the entry delay prevents the alarm", async ({ page, server
   await openApp(owner, { path: `homes/${home.id}` });
 
   await sensor.open();
-  await expect(page.getByRole("timer")).toHaveText(/Alarm sounds in0:[45]\d/);
+  await expect(page.getByRole("timer").filter({ hasText: "Alarm sounds in" })).toHaveText(
+    /0:[45]\d/,
+  );
   await getButton(page, "Disarm").click();
   await expect(getVisibleText(page, "Disarmed")).toBeVisible();
   await server.advanceTime(60 * SECOND_MS);

@@ -5,7 +5,7 @@ import type { TimeFormat } from "@/i18n/TimeFormat";
 
 export type WeatherData = Pick<Dashboard, "home" | "weather" | "capabilities">;
 
-type WeatherProblemView = { icon: IconName; titleKey: TextKey; description: TextRef };
+export type WeatherProblemView = { icon: IconName; titleKey: TextKey; description: TextRef };
 
 /** Returns null when the weather is current. */
 export function getWeatherProblemView(

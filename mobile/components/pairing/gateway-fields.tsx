@@ -2,6 +2,7 @@ import { GATEWAY_TYPES, type RouteInput } from "@sillwatch/contract";
 import type { ReactElement } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { FormCodeField, useBoundField } from "@/components/form/form-fields";
 import { SERIAL_PATTERN } from "@/components/sensors/serial-pattern";
 import { Banner, Card, NumberedSteps, SegmentedControl } from "@/design-system";
@@ -13,6 +14,8 @@ type GatewayFieldsProps = {
   onSubmit: () => void;
 };
 
+/** On a shorter screen the label would hide the steps, which the user needs during the wait. */
+const MIN_HEIGHT_FOR_BOTH_CARDS = 820;
 const STEPS = ["plugIn", "prepare", "connect"] as const;
 
 export function GatewayFields({
@@ -24,6 +27,8 @@ export function GatewayFields({
   const { t } = useTranslation();
   const typeField = useBoundField({ control: form.control, name: "type" });
   const type = form.watch("type");
+  const { height, fontScale } = useWindowDimensions();
+  const showsLabel = !isReadOnly || height / fontScale >= MIN_HEIGHT_FOR_BOTH_CARDS;
   return (
     <>
       <SegmentedControl
@@ -37,26 +42,28 @@ export function GatewayFields({
         onValueChange={typeField.onChangeText}
       />
       {typeField.error ? <Banner tone="red" message={typeField.error} /> : null}
-      <Card accent="green" title={t("devices.onLabel")}>
-        <FormCodeField
-          control={form.control}
-          name="serial"
-          pattern={SERIAL_PATTERN}
-          label={t("devices.serial")}
-          readOnly={isReadOnly}
-          enterKeyHint="next"
-          onSubmitEditing={() => form.setFocus("pairingCode")}
-        />
-        <FormCodeField
-          control={form.control}
-          name="pairingCode"
-          pattern="999 999"
-          label={t("devices.gateway.pairingCode")}
-          hint={isCodeAccepted ? t("devices.gateway.codeAccepted") : undefined}
-          readOnly={isReadOnly}
-          onSubmitEditing={onSubmit}
-        />
-      </Card>
+      {showsLabel && (
+        <Card accent="green" title={t("devices.onLabel")}>
+          <FormCodeField
+            control={form.control}
+            name="serial"
+            pattern={SERIAL_PATTERN}
+            label={t("devices.serial")}
+            readOnly={isReadOnly}
+            enterKeyHint="next"
+            onSubmitEditing={() => form.setFocus("pairingCode")}
+          />
+          <FormCodeField
+            control={form.control}
+            name="pairingCode"
+            pattern="999 999"
+            label={t("devices.gateway.pairingCode")}
+            hint={isCodeAccepted ? t("devices.gateway.codeAccepted") : undefined}
+            readOnly={isReadOnly}
+            onSubmitEditing={onSubmit}
+          />
+        </Card>
+      )}
       <Card accent="teal" title={t(`devices.gateway.${type}.title`)}>
         <NumberedSteps steps={STEPS.map((step) => t(`devices.gateway.${type}.${step}`))} />
       </Card>

@@ -40,6 +40,13 @@ export function SensorFields({ form, home, isReadOnly }: SensorFieldsProps): Rea
           enterKeyHint="next"
           onSubmitEditing={() => form.setFocus("location")}
         />
+        <EntryDoorRow
+          title={t("devices.pairing.entryDoorQuestion")}
+          home={home}
+          value={entryDoor.value ?? false}
+          disabled={isReadOnly}
+          onValueChange={entryDoor.onChange}
+        />
         <FormTextField
           control={control}
           name="location"
@@ -47,13 +54,6 @@ export function SensorFields({ form, home, isReadOnly }: SensorFieldsProps): Rea
           readOnly={isReadOnly}
         />
       </Card>
-      <EntryDoorRow
-        title={t("devices.pairing.entryDoorQuestion")}
-        home={home}
-        value={entryDoor.value ?? false}
-        disabled={isReadOnly}
-        onValueChange={entryDoor.onChange}
-      />
     </>
   );
 }

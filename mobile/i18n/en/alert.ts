@@ -5,7 +5,7 @@ export const alert = {
     stopping: "Silence pending",
     stopOverdue: "Silence not confirmed",
     ended: "Alarm no longer sounding",
-    none: "No alarm",
+    none: "Notice · no siren",
     inactivity: "Watch-over alert",
   },
   stopping: "The siren may sound until the gateway confirms.",

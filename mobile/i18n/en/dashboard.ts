@@ -85,6 +85,7 @@ export const dashboard = {
     quiet: "No activity for {{duration}}",
     alertAt: "Alert at {{time}} if nothing moves",
     unreachable: "The equipment is unreachable",
+    paused: "Watch-over paused",
     pausedThrough: "No inactivity alerts through {{date}}",
   },
   weather: {

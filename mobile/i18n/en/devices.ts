@@ -30,7 +30,7 @@ export const devices = {
   pairing: {
     add: "Add sensor",
     placement: "Where it goes",
-    entryDoorQuestion: "Do you leave and come home through it?",
+    entryDoorQuestion: "Is it a door you leave by?",
     gatewayOffline: "A sensor can pair only while the gateway is online.",
     pair: "Pair sensor",
     waiting: "Waiting for the sensor…",

@@ -7,7 +7,7 @@ export const alert: Translation<"alert"> = {
     stopping: "停止の反映待ち",
     stopOverdue: "停止を確認できません",
     ended: "警報は止まっています",
-    none: "お知らせ",
+    none: "お知らせ（サイレンなし）",
     inactivity: "見守りアラート",
   },
   stopping: "ゲートウェイが応答するまで、サイレンが鳴り続けることがあります。",

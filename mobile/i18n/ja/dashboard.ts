@@ -84,6 +84,7 @@ export const dashboard: Translation<"dashboard"> = {
     quiet: "{{duration}}以上動きがありません",
     alertAt: "動きがなければ{{time}}に通知",
     unreachable: "機器と通信できません",
+    paused: "見守りを一時停止中",
     pausedThrough: "{{date}}まで見守りの通知は届きません",
   },
   weather: {

@@ -4,11 +4,11 @@ export const devices: Translation<"devices"> = {
   onLabel: "ラベルの記載",
   serial: "シリアル番号",
   gateway: {
-    add: "ゲートウェイを追加",
+    add: "ゲートウェイ追加",
     type: "ゲートウェイの種類",
     types: { wifi: "Wi-Fi", sim: "SIM" },
     pairingCode: "ペアリングコード",
-    codeAccepted: "このシリアル番号のコードは確認済みです。",
+    codeAccepted: "コードは確認済みです。",
     wifi: {
       title: "ルーターに接続する",
       plugIn: "ゲートウェイをコンセントに差します。",

@@ -37,11 +37,12 @@ export function ArmAction({ home, arming, nowMs }: ArmActionProps): ReactElement
       />
     );
   }
-  if (getRunningDelay(home, nowMs) === null) return null;
+  // The entry delay has its Disarm button in the alarm bar, which does not scroll away.
+  if (getRunningDelay(home, nowMs)?.kind !== "exitDelay") return null;
   return (
     <Button
       icon="lock-open-variant"
-      variant={protection === "entryDelay" ? "primary" : "outline"}
+      variant="outline"
       label={t("dashboard.arm.disarm")}
       busy={arming.isSending}
       disabled={home.gatewayStatus !== "online"}

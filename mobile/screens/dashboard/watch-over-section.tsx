@@ -30,7 +30,7 @@ export function WatchOverSection({ dashboard }: { dashboard: Dashboard }): React
           striped
           icon="bag-suitcase"
           iconTone="sand"
-          title={t("events.types.watchOverPaused")}
+          title={t("dashboard.watchOver.paused")}
           description={t("dashboard.watchOver.pausedThrough", {
             date: timeFormat.formatLastDate(pausedUntil, nowMs),
           })}

@@ -10,9 +10,6 @@ import { EntryDelayBar } from "@/screens/shell/entry-delay-bar";
 /** The id of the home whose siren the screen shows itself, so that the bar omits it. */
 export const ShownSirenContext = createContext<string | undefined>(undefined);
 
-/** The id of the home whose entry delay the screen shows itself, so that the bar omits it. */
-export const ShownEntryDelayContext = createContext<string | undefined>(undefined);
-
 /** Shows a sounding alarm or a running entry delay of any home, under the focused header. */
 export function AlarmBar(): ReactElement | null {
   return useIsSignedIn() ? <SignedInAlarmBar /> : null;
@@ -29,13 +26,10 @@ function ActiveBars({ homes }: { homes: HomeSummary[] }): ReactElement {
   const navigation = useAppNavigation();
   const nowMs = useServerNow(SECOND_MS);
   const shownSirenHomeId = useContext(ShownSirenContext);
-  const shownDelayHomeId = useContext(ShownEntryDelayContext);
   const [alarmHome, ...otherAlarmHomes] = homes.filter(
     (home) => home.id !== shownSirenHomeId && getProtection(home, nowMs) === "alarm",
   );
-  const delayHome = homes.find(
-    (home) => home.id !== shownDelayHomeId && getProtection(home, nowMs) === "entryDelay",
-  );
+  const delayHome = homes.find((home) => getProtection(home, nowMs) === "entryDelay");
 
   function openAlert({ id: homeId, sirenAlertId: alertId }: HomeSummary): void {
     if (alertId) navigation.navigate("AlertDetail", { alertId, homeId });
