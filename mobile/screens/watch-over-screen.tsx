@@ -4,11 +4,11 @@ import { useTranslation } from "react-i18next";
 import { getSensorIcon } from "@/components/sensors/sensor-row-view";
 import { SensorStatusBanner } from "@/components/sensors/sensor-status-banner";
 import { ActivityHero } from "@/components/watch-over/activity-hero";
-import { Button, EmptyState, SettingRow } from "@/design-system";
+import { SettingRow } from "@/design-system";
 import { useDashboard } from "@/screens/hooks/use-homes";
 import { useServerNow, useTimeFormat } from "@/screens/hooks/use-time";
 import type { ScreenProps } from "@/screens/navigation/params";
-import { useOpenHome } from "@/screens/navigation/use-app-navigation";
+import { MissingSensor } from "@/screens/sensors/missing-sensor";
 import { ScreenShell } from "@/screens/shell/screen-shell";
 import { ActivitySection } from "@/screens/watch-over/activity-section";
 import { PauseControls } from "@/screens/watch-over/pause-controls";
@@ -18,7 +18,6 @@ const TICK_INTERVAL_MS = 20 * SECOND_MS;
 export function WatchOverScreen({ route, navigation }: ScreenProps<"WatchOver">): ReactElement {
   const { homeId, sensorId } = route.params;
   const { t } = useTranslation();
-  const openHome = useOpenHome();
   const resource = useDashboard(homeId);
   const home = resource.data?.home;
   const sensor = resource.data?.sensors.find(({ id }) => id === sensorId);
@@ -52,9 +51,7 @@ export function WatchOverScreen({ route, navigation }: ScreenProps<"WatchOver">)
             />
           </>
         ) : (
-          <EmptyState icon="access-point-off" title={t("devices.sensor.missing")}>
-            <Button label={t("alert.openHome")} onPress={() => openHome(homeId)} />
-          </EmptyState>
+          <MissingSensor homeId={homeId} />
         )
       }
     </ScreenShell>

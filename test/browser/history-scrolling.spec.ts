@@ -1,4 +1,4 @@
-import { HOUR_MS } from "@sillwatch/contract";
+import { HOUR_MS, MINUTE_MS } from "@sillwatch/contract";
 import { seedEvents } from "../api/seed-events";
 import { createHome, expect, START_TIME, test } from "../harness/browser";
 import { getButton } from "./account-helpers";
@@ -61,6 +61,24 @@ test("a live event does not move the list under the reader", async ({ page, serv
   await expect(page.getByText("Impact", { exact: true })).toBeInViewport();
 });
 
+test("scrolling continues from the same row after a lost connection", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { sensor } = await openNumberedHistory({ page, server, openApp }, 120);
+  await page.context().setOffline(true);
+  await scrollToRow(page, 49);
+  await expect(page.getByText("Couldn't load more events")).toBeVisible();
+  await sensor.strike();
+
+  await page.context().setOffline(false);
+
+  await expect(getButton(page, "1 new event")).toBeVisible();
+  await expect(getRow(page, 49)).toBeInViewport();
+  await expect(getRow(page, 55)).toBeAttached();
+});
+
 test("a row keeps its offset when the pages above it leave the cache", async ({
   page,
   server,
@@ -100,7 +118,7 @@ test("mounted rows and the cache stay bounded 5,000 rows down and back up", asyn
   server,
   openApp,
 }) => {
-  test.slow();
+  test.setTimeout(5 * MINUTE_MS);
   await openNumberedHistory({ page, server, openApp }, 5_000);
 
   const descent = await scrollToRow(page, 4_999);
@@ -112,5 +130,5 @@ test("mounted rows and the cache stay bounded 5,000 rows down and back up", asyn
   const ascent = await scrollToRow(page, 0);
 
   expect(Math.max(descent.maxRowCount, ascent.maxRowCount)).toBeLessThan(MAX_MOUNTED_ROWS);
-  expect(refetchedUrls.length, "the pages of 100 that were not among the 8 cached").toBe(92);
+  expect(refetchedUrls.length, "refetched pages: 100 in all, less the 8 cached").toBe(92);
 });

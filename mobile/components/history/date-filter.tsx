@@ -51,7 +51,7 @@ export function DateFilter({ value, timeFormat, nowMs, onChange }: DateFilterPro
             checked={value === undefined}
             onPress={() => selectDates(undefined)}
           />
-          <Columns minColumnWidth={136}>
+          <Columns minColumnWidth={150}>
             {DATE_PRESETS.map((preset) => (
               <OptionRow
                 key={preset}

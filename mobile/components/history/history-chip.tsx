@@ -28,4 +28,4 @@ export function HistoryChip({ name, valueLabel, onPress }: HistoryChipProps): Re
   );
 }
 
-const styles = StyleSheet.create({ chip: { maxWidth: 220 } });
+const styles = StyleSheet.create({ chip: { maxWidth: 176 } });

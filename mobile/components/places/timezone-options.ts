@@ -22,7 +22,7 @@ export function getTimezoneOptions(
     return {
       value: timezone,
       label: names[timezone] ?? timezone.replace(/^.*\//, "").replaceAll("_", " "),
-      subline: `${timezone} · UTC${offset}`,
+      subline: `UTC${offset} · ${timezone}`,
       keywords: `${localTime.zoneAbbr()} UTC${shortOffset} GMT${shortOffset}`,
     };
   });

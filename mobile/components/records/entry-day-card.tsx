@@ -1,8 +1,8 @@
 import type { EntryRecordDay } from "@sillwatch/contract";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { Badge, Card, Columns, IconText, layout, SPACING, Text } from "@/design-system";
+import { View } from "react-native";
+import { Badge, Card, Columns, IconText, layout, Text } from "@/design-system";
 import { hasEntries } from "@/domain/entry-records";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 
@@ -25,7 +25,7 @@ export const EntryDayCard = memo(function EntryDayCard({
       {isEmpty ? t("records.emptyDay") : t("records.openings", { count: day.openingCount })}
     </Text>
   );
-  if (isEmpty) return <Card striped title={title} trailing={summary} style={styles.emptyDay} />;
+  if (isEmpty) return <Card striped title={title} trailing={summary} />;
 
   return (
     <Card title={title} trailing={summary}>
@@ -70,5 +70,3 @@ export const EntryDayCard = memo(function EntryDayCard({
     </Card>
   );
 });
-
-const styles = StyleSheet.create({ emptyDay: { paddingVertical: SPACING.gap } });

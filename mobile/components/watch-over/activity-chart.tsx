@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getActiveRanges, getActivityCells } from "@/components/watch-over/activity-chart-view";
 import { Button, Card, HeatGrid, SPACING, Text } from "@/design-system";
+import { joinTexts } from "@/i18n/keys";
 import { moment } from "@/i18n/moment";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 
@@ -16,6 +17,8 @@ export function ActivityChart({ activity, timeFormat, nowMs }: ActivityChartProp
   const { t } = useTranslation();
   const [showsText, setShowsText] = useState(false);
   const { days, serverTime } = activity;
+  const title = t("watchOver.chart.title");
+  const zoneLabel = timeFormat.getZoneLabel(serverTime);
   const fetchedHour = moment.tz(serverTime, timeFormat.timezone).hour();
 
   function formatRanges(countsByHour: number[]): string[] {
@@ -41,7 +44,7 @@ export function ActivityChart({ activity, timeFormat, nowMs }: ActivityChartProp
 
   return (
     <Card
-      title={t("watchOver.chart.title")}
+      title={zoneLabel ? joinTexts(t, [title, zoneLabel]) : title}
       trailing={
         <View style={styles.toggle}>
           <Button
@@ -78,6 +81,6 @@ export function ActivityChart({ activity, timeFormat, nowMs }: ActivityChartProp
 
 const styles = StyleSheet.create({
   // The target keeps its full size, but takes only the title's height in the layout.
-  toggle: { marginVertical: -SPACING.row, marginRight: -SPACING.small },
+  toggle: { marginVertical: -SPACING.row, marginHorizontal: -SPACING.small },
   ranges: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.row },
 });

@@ -33,7 +33,7 @@ export function ActivityStats({
 
   return (
     <StatTiles
-      minTileWidth={86}
+      minTileWidth={zoneLabel ? 110 : 86}
       stats={[
         { label: t("watchOver.stats.today"), ...getTodayFigure() },
         {

@@ -15,7 +15,7 @@ export const watchOver = {
     alerted: "No activity: alert raised at {{time}}",
     alertedUnknown: "Alert raised at {{time}}",
     paused: "Paused through {{date}}",
-    pausedDetail: "No alerts until it resumes by itself",
+    pausedDetail: "No alerts until it resumes",
     off: "Watch-over is off for this sensor",
     unreachable: "Equipment unreachable, so activity since then is unknown",
   },
@@ -47,7 +47,7 @@ export const watchOver = {
     hint: "Watch-over resumes by itself when that day ends.",
     placeholder: "Choose a day",
     confirm: "Pause",
-    change: "Change date",
-    resume: "Resume now",
+    change: "Edit date",
+    resume: "Resume",
   },
 };

@@ -2,9 +2,9 @@ import { createHomeSchema, HOUR_MS, type HomeWithRole } from "@sillwatch/contrac
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { FormTextField, useBoundField } from "@/components/form/form-fields";
+import { SubmitButton } from "@/components/form/submit-button";
 import { TimezoneCard } from "@/components/places/timezone-card";
 import { usePorts } from "@/composition/PortsProvider";
-import { Banner, Button } from "@/design-system";
 import { PlaceCard } from "@/screens/home-form/place-card";
 import { type HomeFormValues, usePlacePicker } from "@/screens/home-form/use-place-picker";
 import { useServerNow } from "@/screens/hooks/use-time";
@@ -49,6 +49,7 @@ export function HomeForm({
   const { control } = form;
   const picker = usePlacePicker(form);
   const timezoneField = useBoundField({ control, name: "timezone" });
+  const isSubmitting = form.isSubmitting || picker.pendingTask !== null;
 
   async function handleSubmit(): Promise<void> {
     if (!picker.needsSearch()) return form.submit();
@@ -61,14 +62,7 @@ export function HomeForm({
     <ScreenShell
       title={title}
       footer={
-        <>
-          {form.errorMessage ? <Banner tone="red" message={form.errorMessage} /> : null}
-          <Button
-            label={submitLabel}
-            busy={form.isSubmitting || picker.pendingTask !== null}
-            onPress={handleSubmit}
-          />
-        </>
+        <SubmitButton label={submitLabel} form={{ ...form, isSubmitting, submit: handleSubmit }} />
       }
     >
       {showsName && (
