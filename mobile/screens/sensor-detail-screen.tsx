@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { Button, Columns, EmptyState, IconButton } from "@/design-system";
+import { Button, Columns, IconButton } from "@/design-system";
 import { useDashboard } from "@/screens/hooks/use-homes";
 import type { ScreenProps } from "@/screens/navigation/params";
-import { useOpenHome } from "@/screens/navigation/use-app-navigation";
+import { MissingSensor } from "@/screens/sensors/missing-sensor";
 import { RemoveSensorSheet } from "@/screens/sensors/remove-sensor-sheet";
 import { RenameSensorSheet } from "@/screens/sensors/rename-sensor-sheet";
 import { SensorDetail } from "@/screens/sensors/sensor-detail";
@@ -12,7 +12,6 @@ import { ScreenShell } from "@/screens/shell/screen-shell";
 export function SensorDetailScreen({ route }: ScreenProps<"SensorDetail">): ReactElement {
   const { homeId, sensorId } = route.params;
   const { t } = useTranslation();
-  const openHome = useOpenHome();
   const resource = useDashboard(homeId);
   const [sheet, setSheet] = useState<"rename" | "remove" | null>(null);
   const sensor = resource.data?.sensors.find(({ id }) => id === sensorId);
@@ -51,9 +50,7 @@ export function SensorDetailScreen({ route }: ScreenProps<"SensorDetail">): Reac
             {sheet === "remove" && <RemoveSensorSheet sensor={sensor} onClose={closeSheet} />}
           </>
         ) : (
-          <EmptyState icon="access-point-off" title={t("devices.sensor.missing")}>
-            <Button label={t("alert.openHome")} onPress={() => openHome(homeId)} />
-          </EmptyState>
+          <MissingSensor homeId={homeId} />
         )
       }
     </ScreenShell>

@@ -122,3 +122,13 @@ test("Remove confirms, then returns to the dashboard", async ({ page, server, op
 
   await expect(page.getByText("No sensors yet")).toBeVisible();
 });
+
+test("a member's open sensor says when the owner removes it", async ({ page, server, openApp }) => {
+  const fixture = await createHome(server, { memberCount: 1 });
+  await openApp(fixture.members[0], { path: getSensorPath(fixture) });
+  await expect(page.getByRole("heading", { name: "Battery" })).toBeVisible();
+
+  await fixture.owner.call("DELETE /sensors/:sensorId", { sensorId: fixture.sensor.id });
+
+  await expect(page.getByText("This sensor is no longer in the home")).toBeVisible();
+});
