@@ -1,9 +1,6 @@
 /** The path under PUBLIC_URL where the server serves the web app. */
 export const WEB_APP_PATH = "/app";
 
-/** The URL scheme of the phone app: `sillwatch://invite?code=…`. */
-export const APP_SCHEME = "sillwatch";
-
 export type AppLinkTarget =
   | { screen: "magic"; email: string; code: string }
   | { screen: "verify"; code: string }

@@ -7,6 +7,9 @@ import { RefusalError } from "../domain/RefusalError";
 /** Long enough that a single pause, such as a garbage collection, does not raise the mean delay. */
 const SAMPLE_INTERVAL_MS = 2_000;
 
+/** A delay with fewer requests than this in two samples is a pause of the host, not our load. */
+export const MIN_SHEDDING_REQUEST_COUNT = 200;
+
 const READ_THRESHOLDS = { eventLoopDelayMs: 150, waitingQueryCount: 1_000 };
 const WRITE_THRESHOLDS = { eventLoopDelayMs: 600, waitingQueryCount: 3_000 };
 
@@ -18,7 +21,25 @@ const CRITICAL_ROUTES: RouteKey[] = [
   "GET /alerts/:alertId",
 ];
 
+declare module "fastify" {
+  interface FastifyInstance {
+    /** Counts the whole server's requests in this sample and the previous one. */
+    getRecentRequestCount(): number;
+  }
+}
+
 export async function registerLoadSampling(app: FastifyInstance): Promise<void> {
+  let previousCount = 0;
+  let currentCount = 0;
+  app.server.on("request", () => {
+    currentCount += 1;
+  });
+  const timer = setInterval(() => {
+    previousCount = currentCount;
+    currentCount = 0;
+  }, SAMPLE_INTERVAL_MS).unref();
+  app.addHook("onClose", async () => clearInterval(timer));
+  app.decorate("getRecentRequestCount", () => previousCount + currentCount);
   await app.register(underPressure, { sampleInterval: SAMPLE_INTERVAL_MS });
 }
 
@@ -27,9 +48,10 @@ export function createSheddingHooks(key: RouteKey, pool: pg.Pool): onRequestHook
   if (CRITICAL_ROUTES.includes(key)) return [];
   const thresholds = key.startsWith("GET ") ? READ_THRESHOLDS : WRITE_THRESHOLDS;
   const shedLoad: onRequestHookHandler = (request, _reply, done) => {
-    const isOverloaded =
-      request.server.memoryUsage().eventLoopDelay > thresholds.eventLoopDelayMs ||
-      pool.waitingCount > thresholds.waitingQueryCount;
+    const isEventLoopSaturated =
+      request.server.memoryUsage().eventLoopDelay > thresholds.eventLoopDelayMs &&
+      request.server.getRecentRequestCount() >= MIN_SHEDDING_REQUEST_COUNT;
+    const isOverloaded = isEventLoopSaturated || pool.waitingCount > thresholds.waitingQueryCount;
     done(isOverloaded ? new RefusalError("overloaded") : undefined);
   };
   return [shedLoad];

@@ -8,7 +8,7 @@ import { createRequestPool } from "../infrastructure/postgres/pool";
 import { ACCOUNT_EXPIRY_TASK } from "../services/accounts/expiry";
 import type { ServiceContext } from "../services/context";
 import { RETENTION_TASK } from "../services/history/retention";
-import { SUPERVISION_TASK } from "../services/homes/supervision";
+import { SupervisionTask } from "../services/homes/supervision";
 import { registerServerMetrics } from "../services/metrics";
 import { SweepLoop } from "../services/SweepLoop";
 import { WEATHER_REFRESH_TASK } from "../services/weather/refresh";
@@ -30,7 +30,6 @@ export type RunningServer = {
   close(): Promise<void>;
 };
 
-const SWEEP_TASKS = [SUPERVISION_TASK, WEATHER_REFRESH_TASK, RETENTION_TASK, ACCOUNT_EXPIRY_TASK];
 const APP_POOL_SIZE = 6;
 
 /** A failed start releases what it had opened. */
@@ -43,7 +42,13 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     const delivery = await startDelivery(context, settings);
     cleanups.add(() => delivery.close());
 
-    const sweepLoops = SWEEP_TASKS.map((task) => new SweepLoop(context, task));
+    const tasks = [
+      new SupervisionTask(),
+      WEATHER_REFRESH_TASK,
+      RETENTION_TASK,
+      ACCOUNT_EXPIRY_TASK,
+    ];
+    const sweepLoops = tasks.map((task) => new SweepLoop(context, task));
     cleanups.add(() => Promise.all(sweepLoops.map((loop) => loop.close())));
     cleanups.add(watchWeatherSource(context));
 
@@ -55,7 +60,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     return {
       url,
       async sweep() {
-        await Promise.all(sweepLoops.map((loop) => loop.sweep()));
+        await Promise.all(sweepLoops.map((loop) => loop.sweep({ isScheduled: false })));
       },
       close: () => cleanups.close(),
     };

@@ -9,6 +9,13 @@ export type Downtime = { startsAt: EpochMs; endsAt: EpochMs };
 /** `downtimes` holds those after the heartbeat cutoff, newest first. */
 export type SweepState = { lastSweepAt: EpochMs; downtimes: Downtime[] };
 
+/** How long gateways take to reconnect and send their backlogs after a downtime. */
+export const RECOVERY_PERIOD_MS = 90 * SECOND_MS;
+
+export function isRecovering({ lastSweepAt, downtimes }: SweepState): boolean {
+  return downtimes.some(({ endsAt }) => lastSweepAt - endsAt < RECOVERY_PERIOD_MS);
+}
+
 export function recordSweep(previous: SweepState, now: EpochMs): SweepState {
   const downtimes =
     now - previous.lastSweepAt > DOWNTIME_GAP_MS

@@ -1,11 +1,17 @@
 import type { ServiceContext } from "./context";
 
+export type SweepRun = {
+  signal: AbortSignal;
+  /** False for a call of the server's `sweep()`, which must postpone nothing. */
+  isScheduled: boolean;
+};
+
 export type SweepTask = {
   name: string;
   /** The pause between two runs, in real time. */
   intervalMs: number;
   /** Commits one bounded batch of what is due. Returns whether more may be due. */
-  runBatch(context: ServiceContext, signal: AbortSignal): Promise<boolean>;
+  runBatch(context: ServiceContext, run: SweepRun): Promise<boolean>;
 };
 
 /** Runs one task repeatedly. Each task has its own loop, so a slow one delays no other. */
@@ -27,7 +33,7 @@ export class SweepLoop {
 
   start(): void {
     const { name, intervalMs } = this.task;
-    this.sweep()
+    this.sweep({ isScheduled: true })
       .catch((error: unknown) => this.context.log.warn({ err: error }, `Sweep ${name} failed`))
       .finally(() => {
         if (this.#abortController.signal.aborted) return;
@@ -36,8 +42,9 @@ export class SweepLoop {
   }
 
   /** Waits for a run in progress, then runs batches until nothing is due. */
-  sweep(): Promise<void> {
-    const run = this.#lastRun.then(() => this.#runBatches());
+  sweep({ isScheduled }: Pick<SweepRun, "isScheduled">): Promise<void> {
+    const { signal } = this.#abortController;
+    const run = this.#lastRun.then(() => this.#runBatches({ signal, isScheduled }));
     this.#lastRun = Promise.allSettled([run]);
     return run;
   }
@@ -48,10 +55,9 @@ export class SweepLoop {
     await this.#lastRun;
   }
 
-  async #runBatches(): Promise<void> {
-    const { signal } = this.#abortController;
+  async #runBatches(run: SweepRun): Promise<void> {
     let hasMore = true;
-    while (hasMore && !signal.aborted) hasMore = await this.task.runBatch(this.context, signal);
+    while (hasMore && !run.signal.aborted) hasMore = await this.task.runBatch(this.context, run);
     this.#lastFinishedAt = performance.now();
   }
 }

@@ -54,6 +54,18 @@ describe("a backlog", () => {
     expect(third.incidentId).not.toBe(first.incidentId);
   });
 
+  it.each([
+    ["alarms although watch-over was switched on since", false],
+    ["stays quiet although watch-over was switched off since", true],
+  ])("%s", async (_description, wasWatchOver) => {
+    const fixture = await setUpHomeArmedForAnHour({ sensor: { watchOver: wasWatchOver } });
+    await fixture.home.updateSensor(fixture.sensor.id, { watchOver: !wasWatchOver });
+
+    await postDetection(fixture, "impact", -MINUTE_MS);
+
+    expect(await fixture.home.getEvents("impact")).toMatchObject([{ alarm: !wasWatchOver }]);
+  });
+
   it("never overwrites newer readings", async () => {
     const fixture = await setUpHomeArmedForAnHour();
     await postDetection(fixture, "close", 0, { battery: 100 });

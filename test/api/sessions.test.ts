@@ -45,13 +45,31 @@ describe("a session", () => {
     expect(await readRowVersion()).toEqual(rowVersion);
   });
 
-  it("loses its sockets and push token when the sweep ends it", async () => {
+  it("loses its sockets when the sweep ends it", async () => {
     const server = await startTestServer();
     const socket = await connectSocket(server, await signUp(server));
 
     await server.jumpTime(90 * DAY_MS);
 
-    await waitUntil(() => socket.client.disconnected);
+    await expect.poll(() => socket.client.disconnected, { timeout: 15_000 }).toBe(true);
+  });
+
+  it("keeps its push token after it has expired", async () => {
+    const server = await startTestServer();
+    await signUp(server);
+
+    await server.jumpTime(90 * DAY_MS);
+
+    expect(await readPushTokens(server)).toHaveLength(1);
+  });
+
+  it("loses the push token of an expired session at a sign-out everywhere", async () => {
+    const server = await startTestServer();
+    const { email } = await signUp(server);
+    await server.jumpTime(90 * DAY_MS);
+
+    await (await signIn(server, email)).call("POST /auth/logout-all");
+
     expect(await readPushTokens(server)).toEqual([]);
   });
 });

@@ -1,11 +1,17 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from "@sillwatch/contract";
 import { describe, expect, it } from "vitest";
-import { createHome, setUpHome } from "../harness";
+import { createHome, setUpHome, waitUntil } from "../harness";
 import { getGateway, getOwnerPushes, setUpArmedHome } from "./alarm-helpers";
 
 async function disconnectGateway({ server, gateway }) {
   gateway.isLinkUp = false;
   await server.advanceTime(5 * MINUTE_MS);
+}
+
+async function countOwnerMails({ server, owner }, subjectPattern) {
+  await server.waitForJobs();
+  const mails = server.mailbox.getMessagesTo(owner.email);
+  return mails.filter(({ subject }) => subjectPattern.test(subject)).length;
 }
 
 describe("a gateway without heartbeats", () => {
@@ -59,6 +65,50 @@ describe("a gateway without heartbeats", () => {
     await fixture.owner.call("POST /alerts/:alertId/silence", { alertId });
 
     expect(await fixture.rawGateway.getCommands()).toMatchObject([{ cmd: "silence" }]);
+  });
+});
+
+describe("a flapping gateway", () => {
+  async function setUpSecondOutage() {
+    const fixture = await setUpHome({ isEmailVerified: true });
+    await disconnectGateway(fixture);
+    await fixture.rawGateway.postEvents({ type: "heartbeat" });
+    await disconnectGateway(fixture);
+    return fixture;
+  }
+
+  it("mails once for two short outages in an hour", async () => {
+    const fixture = await setUpSecondOutage();
+    fixture.gateway.isLinkUp = true;
+
+    await fixture.server.jumpTime(HOUR_MS);
+
+    expect(await countOwnerMails(fixture, /offline/i)).toBe(1);
+  });
+
+  it("mails the second outage once it has outlasted the hour", async () => {
+    const fixture = await setUpSecondOutage();
+    expect(await countOwnerMails(fixture, /offline/i)).toBe(1);
+
+    await fixture.server.jumpTime(HOUR_MS);
+
+    expect(await countOwnerMails(fixture, /offline/i)).toBe(2);
+  });
+});
+
+describe("after a day of server downtime", () => {
+  it("the server's own sweep waits for the backlog before it reports a sensor", async () => {
+    const { server, home, homeId, owner } = await setUpHome();
+    await owner.call("POST /homes/:homeId/watch-over-pause", { homeId, until: "2026-03-02" });
+    await server.sweep();
+    await server.stop();
+    server.clock.advance(DAY_MS + HOUR_MS);
+
+    await server.restart();
+
+    // The end of the pause shows that the server's own sweep has visited the home.
+    await waitUntil(async () => (await home.getEvents("watchOverResumed")).length > 0);
+    expect(await home.getEvents("sensorLost")).toEqual([]);
   });
 });
 
@@ -125,6 +175,28 @@ describe("a sensor without reports", () => {
 
     expect(await fixture.home.getEvents("sensorLost")).toHaveLength(1);
     expect(await getOwnerPushes(fixture)).toMatchObject([{ type: "gatewayOffline" }]);
+  });
+
+  it("is mailed as lost", async () => {
+    const fixture = await setUpHome({ isEmailVerified: true });
+    fixture.sensor.device.isInRange = false;
+
+    await fixture.server.jumpTime(DAY_MS);
+
+    expect(await countOwnerMails(fixture, /lost/i)).toBe(1);
+  });
+
+  it("is pushed once if it stays silent after the gateway's return", async () => {
+    const fixture = await setUpHome();
+    fixture.sensor.device.isInRange = false;
+    await disconnectGateway(fixture);
+    await fixture.server.jumpTime(DAY_MS);
+    fixture.gateway.isLinkUp = true;
+
+    for (let step = 0; step < 3; step += 1) await fixture.server.jumpTime(2 * HOUR_MS);
+
+    const pushes = await getOwnerPushes(fixture);
+    expect(pushes.filter(({ type }) => type === "sensorLost")).toHaveLength(1);
   });
 
   it("recovers with its next check-in", async () => {

@@ -83,7 +83,7 @@ test("nothing is announced with voice warnings off", async () => {
   expect((await home.getDashboard()).warnings).toMatchObject([{ announced: false }]);
 });
 
-test("a warning from before the home had a gateway is announced at the next refresh", async () => {
+test("a warning from before the home had a gateway is announced once it has one", async () => {
   const { server, owner, homeId } = await setUpHome();
   await owner.call("DELETE /homes/:homeId/gateway", { homeId });
   server.weather.issueWarning();
@@ -91,7 +91,7 @@ test("a warning from before the home had a gateway is announced at the next refr
 
   const gateway = await createGateway(server);
   await owner.call("POST /homes/:homeId/gateway", { homeId, ...gateway.credentials });
-  await refreshWeather(server);
+  await server.sweep();
   await gateway.sync();
 
   expect(gateway.state.announcements).toHaveLength(1);

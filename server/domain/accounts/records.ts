@@ -13,7 +13,8 @@ export type UserRecord = {
 
 export type SessionRecord = {
   id: string;
-  tokenHash: string;
+  /** Null once the token has expired. The row then only holds its push tokens. */
+  tokenHash: string | null;
   userId: string;
   lastUsedAt: EpochMs;
   /** Null for a session that was opened with a password. */

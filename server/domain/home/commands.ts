@@ -90,14 +90,16 @@ export function acknowledgeCommand(
   const command = gateway?.commands.find(({ id }) => id === commandId);
   if (!gateway || !command) return;
 
-  if (error !== null) {
+  const { body } = command;
+  // A removed sensor has nothing left that could show the error or send the command again.
+  const isSensorRemoval = body.cmd === "setSensor" && !body.paired;
+  if (error !== null && !isSensorRemoval) {
     gateway.commands = gateway.commands.map((queued) =>
       queued === command ? { ...command, error } : queued,
     );
     return;
   }
   removeCommands(decision, (queued) => queued === command);
-  const { body } = command;
   if (body.cmd === "setSensor") {
     const sensor = sensors.find(({ serial }) => serial === body.sensor);
     if (sensor) sensor.appliedSensitivity = body.sensitivity;

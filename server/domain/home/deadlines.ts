@@ -1,7 +1,7 @@
 import { type EpochMs, getEarliestTime } from "../time";
 import { isCommandExpired, removeCommands } from "./commands";
 import { createDecision, type Decision } from "./decision";
-import { detectOfflineGateway } from "./gateway-health";
+import { detectOfflineGateway, queueDueOfflineMail } from "./gateway-health";
 import { expireEntryDelay } from "./intrusion";
 import { detectLostSensor, getLostDueAt } from "./sensor-health";
 import { getSirenUntil } from "./siren";
@@ -24,9 +24,12 @@ export function beginDecision(state: HomeState, now: EpochMs, createId: () => st
   return decision;
 }
 
-/** Reports devices that have been silent for too long. Only the sweep calls it. */
-export function superviseDevices(decision: Decision, heartbeatCutoff: EpochMs): void {
+export function superviseGateway(decision: Decision, heartbeatCutoff: EpochMs): void {
   detectOfflineGateway(decision, heartbeatCutoff);
+  queueDueOfflineMail(decision);
+}
+
+export function superviseSensors(decision: Decision): void {
   for (const sensor of decision.state.sensors) {
     detectLostSensor(decision, sensor);
     detectInactivity(decision, sensor);
@@ -39,6 +42,7 @@ export function scheduleDeadlines({ home, sensors }: HomeState): void {
     home.entryDelay?.until ?? null,
     home.sirenAlertId === null ? null : home.sirenTimeoutAt,
     home.watchOverPausedUntil,
+    home.deferredOfflineMail?.dueAt ?? null,
   ]);
   for (const sensor of sensors) {
     const inactivityDueAt = getInactivityDueAt(home, sensor);

@@ -1,6 +1,7 @@
 import { CHANNELS, HOUR_MS, SECOND_MS } from "@sillwatch/contract";
 import type { EpochMs } from "../time";
 import { type Decision, queueNotice, recordEvent } from "./decision";
+import { scheduleLostRechecks } from "./sensor-health";
 import type { GatewayRecord } from "./state";
 
 const OFFLINE_MAIL_INTERVAL_MS = HOUR_MS;
@@ -11,11 +12,23 @@ export function detectOfflineGateway(decision: Decision, heartbeatCutoff: EpochM
   if (gateway?.status !== "online" || (gateway.lastSeenAt ?? 0) > heartbeatCutoff) return;
 
   gateway.status = "offline";
+  const event = recordEvent(decision, "gatewayOffline");
+  queueNotice(decision, event, ["push"]);
   const { offlineMailedAt } = gateway;
-  const isMailDue =
-    offlineMailedAt === null || decision.now - offlineMailedAt >= OFFLINE_MAIL_INTERVAL_MS;
-  if (isMailDue) gateway.offlineMailedAt = decision.now;
-  queueNotice(decision, recordEvent(decision, "gatewayOffline"), isMailDue ? CHANNELS : ["push"]);
+  const dueAt =
+    offlineMailedAt === null ? decision.now : offlineMailedAt + OFFLINE_MAIL_INTERVAL_MS;
+  decision.state.home.deferredOfflineMail = { event, dueAt };
+}
+
+/** Mails the current outage, unless the last offline mail went out less than an hour ago. */
+export function queueDueOfflineMail(decision: Decision): void {
+  const { home, gateway } = decision.state;
+  if (!gateway || !home.deferredOfflineMail || home.deferredOfflineMail.dueAt > decision.now)
+    return;
+
+  queueNotice(decision, home.deferredOfflineMail.event, ["mail"]);
+  gateway.offlineMailedAt = decision.now;
+  home.deferredOfflineMail = null;
 }
 
 export function markGatewayOnline(
@@ -29,6 +42,8 @@ export function markGatewayOnline(
     const event = recordEvent(decision, "gatewayOnline", { details: { offlineSeconds } });
     const wasOutageMailed = (gateway.offlineMailedAt ?? 0) > lastSeenAt;
     queueNotice(decision, event, wasOutageMailed ? CHANNELS : ["push"]);
+    decision.state.home.deferredOfflineMail = null;
+    scheduleLostRechecks(decision, lastSeenAt);
   }
   gateway.status = "online";
   gateway.lastSeenAt = Math.max(lastSeenAt, heartbeatAt);

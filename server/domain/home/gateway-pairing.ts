@@ -49,6 +49,7 @@ export function unpairGateway(decision: Decision, actor: Actor | null): void {
   const { state } = decision;
   if (state.home.armState === "armed") setDisarmed(decision, actor);
   state.gateway = null;
+  state.home.deferredOfflineMail = null;
   for (const sensor of state.sensors) {
     sensor.status = "pairing";
     sensor.appliedSensitivity = null;

@@ -31,6 +31,7 @@ export function createHomeRecord(
     silencedAt: null,
     recentIncidents: [],
     watchOverPausedUntil: null,
+    deferredOfflineMail: null,
     dueAt: null,
     createdAt: now,
   };

@@ -3,6 +3,7 @@ import type { ArmedPeriod } from "./arm-history";
 import { type Decision, queueNotice } from "./decision";
 import { raiseAlarm } from "./siren";
 import type { EventRecord, SensorRecord } from "./state";
+import { wasWatchOverAt } from "./watch-over";
 
 /** Decides whether a detection alarms. `armedPeriod` is the one that contains its own time. */
 export function evaluateDetection(
@@ -11,7 +12,7 @@ export function evaluateDetection(
   event: EventRecord,
   armedPeriod: ArmedPeriod | null,
 ): void {
-  if (armedPeriod === null || sensor.watchOverSince !== null) return;
+  if (armedPeriod === null || wasWatchOverAt(sensor, event.occurredAt)) return;
 
   const { exitDelayUntil } = armedPeriod;
   if (sensor.entryDoor && exitDelayUntil !== null && event.occurredAt < exitDelayUntil) return;

@@ -8,6 +8,9 @@ import type { HomeState, SensorRecord } from "./state";
 
 const SENSOR_COMMAND_SETTINGS = ["sensitivity", "entryDoor", "watchOverSince"] as const;
 
+/** Bounds the removals that can accumulate for a gateway that acknowledges nothing. */
+const MAX_QUEUED_COMMAND_COUNT = 2 * LIMITS.sensorsPerHome;
+
 export function getSensor({ sensors }: HomeState, sensorId: string): SensorRecord {
   const sensor = sensors.find(({ id }) => id === sensorId);
   if (!sensor) throw new RefusalError("sensorNotFound");
@@ -26,6 +29,9 @@ export function pairSensor(
   if (sensor && sensor.status !== "pairing") throw new RefusalError("sensorExists", "serial");
   if (!sensor) {
     if (sensors.length >= LIMITS.sensorsPerHome) throw new RefusalError("sensorLimit");
+    if (gateway.commands.length >= MAX_QUEUED_COMMAND_COUNT) {
+      throw new RefusalError("gatewayOffline");
+    }
     sensor = createSensorRecord(decision, serial, settings.name);
     sensors.push(sensor);
   }
@@ -41,9 +47,9 @@ export function changeSensorSettings(
 ): void {
   const previousSensor = { ...sensor };
   Object.assign(sensor, changes);
-  if (watchOver === true) sensor.watchOverSince ??= decision.now;
-  if (watchOver === false) {
-    sensor.watchOverSince = null;
+  if (watchOver !== undefined && watchOver !== (sensor.watchOverSince !== null)) {
+    sensor.watchOverSince = watchOver ? decision.now : null;
+    sensor.watchOverChangedAt = decision.now;
     sensor.inactivityAlert = null;
   }
 
@@ -82,6 +88,7 @@ function createSensorRecord(decision: Decision, serial: string, name: string): S
     entryDoor: false,
     watchOverHours: DEFAULTS.watchOverHours,
     watchOverSince: null,
+    watchOverChangedAt: null,
     inactivityAlert: null,
     batteryPct: null,
     lowBatteryNotified: false,
@@ -92,6 +99,7 @@ function createSensorRecord(decision: Decision, serial: string, name: string): S
     lastLevel: null,
     lastLevelAt: null,
     lastReportAt: null,
+    lostRecheckAt: null,
     lastActivityAt: null,
     lastActivityType: null,
     dueAt: null,

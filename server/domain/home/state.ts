@@ -41,10 +41,14 @@ export type HomeRecord = {
   silencedAt: EpochMs | null;
   recentIncidents: readonly Readonly<Incident>[];
   watchOverPausedUntil: EpochMs | null;
+  /** An outage that began within an hour of the last offline mail. It is mailed if it lasts. */
+  deferredOfflineMail: Readonly<{ event: EventRecord; dueAt: EpochMs }> | null;
   /** The earliest of this record's deadlines, stored so that the sweep can use an index. */
   dueAt: EpochMs | null;
   createdAt: EpochMs;
 };
+
+export type SirenState = Pick<HomeRecord, "sirenAlertId" | "sirenTimeoutAt">;
 
 /** `event` becomes an alarm at `until` unless the home is disarmed first. */
 export type EntryDelay = { event: EventRecord; until: EpochMs };
@@ -99,6 +103,8 @@ export type SensorRecord = {
   watchOverHours: number;
   /** When watch-over was switched on or last resumed; null while it is off. */
   watchOverSince: EpochMs | null;
+  /** When watch-over was last switched on or off, so that a backlog is judged by its own time. */
+  watchOverChangedAt: EpochMs | null;
   /** Set from an inactivity alert until activity resumes. */
   inactivityAlert: Readonly<{ eventId: string; occurredAt: EpochMs }> | null;
   batteryPct: number | null;
@@ -111,6 +117,8 @@ export type SensorRecord = {
   lastLevel: number | null;
   lastLevelAt: EpochMs | null;
   lastReportAt: EpochMs | null;
+  /** When a sensor that was lost during a gateway outage is notified, unless it reports first. */
+  lostRecheckAt: EpochMs | null;
   lastActivityAt: EpochMs | null;
   lastActivityType: DetectionType | null;
   /** The earliest of this record's deadlines, stored so that the sweep can use an index. */

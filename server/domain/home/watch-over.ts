@@ -3,6 +3,12 @@ import { type EpochMs, toIsoDateTime } from "../time";
 import { type Decision, queueNotice, recordEvent } from "./decision";
 import type { Actor, HomeRecord, SensorRecord } from "./state";
 
+export function wasWatchOverAt(sensor: SensorRecord, time: EpochMs): boolean {
+  const isWatchOver = sensor.watchOverSince !== null;
+  const hasChangedSince = sensor.watchOverChangedAt !== null && sensor.watchOverChangedAt > time;
+  return hasChangedSince ? !isWatchOver : isWatchOver;
+}
+
 /** Returns the end of the sensor's quiet period, or null if no alert can follow. */
 export function getInactivityDueAt(home: HomeRecord, sensor: SensorRecord): EpochMs | null {
   const { watchOverSince, lastActivityAt, inactivityAlert, watchOverHours } = sensor;

@@ -11,11 +11,17 @@ const MAX_RETRY_DELAYS_MS = {
 
 export type RetryClass = keyof typeof MAX_RETRY_DELAYS_MS;
 
+/** About five minutes of urgent retries. A failure that lasts longer is retried like a routine one. */
+const MAX_URGENT_RETRY_COUNT = 150;
+
 const ALERT_RETRY_PERIOD_MS = 7 * DAY_MS;
 const ROUTINE_RETRY_PERIOD_MS = DAY_MS;
 
 /** `retryCount` is the number of retries made so far. */
 export function getRetryDelayMs(retryClass: RetryClass, retryCount: number): number {
+  if (retryClass === "urgentPush" && retryCount > MAX_URGENT_RETRY_COUNT) {
+    return MAX_RETRY_DELAYS_MS.routinePush;
+  }
   return Math.min(2 ** retryCount * SECOND_MS, MAX_RETRY_DELAYS_MS[retryClass]);
 }
 

@@ -14,7 +14,7 @@ import { toWeatherWarning, type WarningRecord } from "./warning";
 export type StoredWeather = { weather: Weather | null; warnings: WarningRecord[] };
 
 /** Adds the effects of `report` to `decision`, and returns what to store for the home. */
-export function applyReport(
+export function applyWeatherReport(
   decision: Decision,
   stored: StoredWeather,
   report: ParsedReport,

@@ -65,10 +65,15 @@ function findPredecessor(
   knownWarnings: WarningRecord[],
   now: EpochMs,
 ): WarningRecord | undefined {
-  return knownWarnings.find((known) =>
-    known.id === warning.id || warning.replaces.includes(known.id)
-      ? !isSeverityRaised(known.severity, warning.severity)
-      : isWarningActive(known, now) && hasSameText(known, warning),
+  const referenced = knownWarnings.filter(
+    ({ id }) => id === warning.id || warning.replaces.includes(id),
+  );
+  // An ended warning's higher severity must not hide a rise from the active one's.
+  const active = referenced.filter((known) => isWarningActive(known, now));
+  const candidates = active.length > 0 ? active : referenced;
+  return (
+    candidates.find((known) => !isSeverityRaised(known.severity, warning.severity)) ??
+    knownWarnings.find((known) => isWarningActive(known, now) && hasSameText(known, warning))
   );
 }
 

@@ -1,7 +1,7 @@
 import type pg from "pg";
 
 /** Liveness uses PostgreSQL's time, as the queue's locks do, and not the injected clock. */
-const SILENCE_CUTOFF = "now() - interval '5 seconds'";
+const LIVENESS_CUTOFF = "now() - interval '5 seconds'";
 
 const HEARTBEAT_SQL = `
   insert into job_runners values ($1, $2, now())
@@ -9,11 +9,11 @@ const HEARTBEAT_SQL = `
 
 /** A pool can lock a job just before its first heartbeat, so recent locks are left alone. */
 const UNLOCK_ABANDONED_SQL = `
-  with deleted as (delete from job_runners where last_seen_at < ${SILENCE_CUTOFF})
+  with deleted as (delete from job_runners where last_seen_at < ${LIVENESS_CUTOFF})
   select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
   from graphile_worker.jobs
   where locked_at < now() - interval '2 seconds' and locked_by not in (
-    select unnest(worker_pool_ids) from job_runners where last_seen_at >= ${SILENCE_CUTOFF}
+    select unnest(worker_pool_ids) from job_runners where last_seen_at >= ${LIVENESS_CUTOFF}
   )
   having count(*) > 0`;
 

@@ -72,12 +72,12 @@ function locateMunicipality(city: City, localTowns: RomanizedTown[]): Municipali
 
   const fullRomaji = romanizeKana(fullReading);
   const districtTowns = localTowns.filter(({ district }) => fullRomaji.startsWith(district));
-  const namesake = findNamesake(districtTowns, reading);
+  const matchingTown = findTownByName(districtTowns, reading);
   // GeoNames still lists some cities under the rural district that they left.
   const { town } =
-    namesake ??
+    matchingTown ??
     findDistrictCenter(districtTowns.filter(({ district }) => district !== "")) ??
-    findNamesake(name.endsWith("市") ? localTowns : [], reading) ??
+    findTownByName(name.endsWith("市") ? localTowns : [], reading) ??
     {};
   if (!town) return undefined;
 
@@ -88,11 +88,11 @@ function locateMunicipality(city: City, localTowns: RomanizedTown[]): Municipali
     fullName: city.name,
     reading,
     town,
-    placeName: ruralDistrict && !namesake ? ruralDistrict : name,
+    placeName: ruralDistrict && !matchingTown ? ruralDistrict : name,
   };
 }
 
-function findNamesake(towns: RomanizedTown[], reading: string): RomanizedTown | undefined {
+function findTownByName(towns: RomanizedTown[], reading: string): RomanizedTown | undefined {
   const romaji = romanizeKana(reading);
   return towns.find(
     ({ name }) =>

@@ -5,9 +5,9 @@ import { publishBroadcasts } from "../../infrastructure/postgres/broadcast-chann
 import type { Database } from "../../infrastructure/postgres/database";
 import { deleteExpiredRows } from "../../infrastructure/postgres/queries/expired-rows";
 import { markInvitesExpired } from "../../infrastructure/postgres/queries/invites";
-import { lockIdleSessionIds } from "../../infrastructure/postgres/queries/sessions";
+import { expireSessions, lockIdleSessionIds } from "../../infrastructure/postgres/queries/sessions";
 import type { SweepTask } from "../SweepLoop";
-import { endSessions, SESSION_IDLE_TIMEOUT_MS } from "./sessions";
+import { disconnectSessions, SESSION_IDLE_TIMEOUT_MS } from "./sessions";
 
 const BATCH_SIZE = 200;
 
@@ -30,11 +30,15 @@ export const ACCOUNT_EXPIRY_TASK: SweepTask = {
   },
 };
 
+/** Pushes continue, because a relative who only waits for alerts may not open the app for months. */
 function endIdleSessions(database: Database, now: EpochMs): Promise<number> {
   return database.transaction().execute(async (transaction) => {
     const cutoff = now - SESSION_IDLE_TIMEOUT_MS;
     const sessionIds = await lockIdleSessionIds(transaction, cutoff, BATCH_SIZE);
-    await endSessions(transaction, sessionIds);
+    if (sessionIds.length === 0) return 0;
+
+    await expireSessions(transaction, sessionIds);
+    await disconnectSessions(transaction, sessionIds);
     return sessionIds.length;
   });
 }

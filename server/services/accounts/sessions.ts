@@ -60,7 +60,11 @@ export async function openSession(
 export async function endSessions(transaction: Database, sessionIds: string[]): Promise<void> {
   if (sessionIds.length === 0) return;
   await deleteSessions(transaction, sessionIds);
-  await publishBroadcasts(
+  await disconnectSessions(transaction, sessionIds);
+}
+
+export function disconnectSessions(transaction: Database, sessionIds: string[]): Promise<void> {
+  return publishBroadcasts(
     transaction,
     sessionIds.map((sessionId) => ({ kind: "sessionEnded", sessionId })),
   );

@@ -11,6 +11,7 @@ import { hashPairingCode } from "../../infrastructure/secrets";
 import type { HomeCaller } from "../access";
 import { limitFailedAttempts } from "../accounts/attempt-limit";
 import type { ServiceContext } from "../context";
+import { schedulePendingAnnouncements } from "../weather/schedule-refresh";
 import { updateHome, updateHomes } from "./home-state";
 
 type ClaimInput = RouteInput<"POST /homes/:homeId/gateway">;
@@ -20,18 +21,19 @@ export async function claimGateway(
   caller: HomeCaller,
   input: ClaimInput,
 ): Promise<Gateway> {
-  const device = await verifyLabel(context, caller, input);
+  const device = await verifyPairingCode(context, caller, input);
   const homeIds = device.homeId ? [caller.homeId, device.homeId] : [caller.homeId];
   try {
-    return await updateHomes(context, homeIds, (decisions) => {
+    return await updateHomes(context, homeIds, async (decisions, transaction) => {
       const decision = decisions.find(({ state }) => state.home.id === caller.homeId);
       if (!decision) throw new RefusalError("homeNotFound");
       const currentHolder = decisions.find(({ state }) => state.gateway?.serial === device.serial);
       const gateway = pairGateway(decision, device, currentHolder);
+      await schedulePendingAnnouncements(decision, transaction);
       return toGateway(decision.state.home, gateway, decision.now);
     });
   } catch (error) {
-    // A third home claimed the serial after `verifyLabel` read its holder.
+    // A third home claimed the serial after `verifyPairingCode` read its holder.
     throw isUniqueViolation(error) ? new RefusalError("gatewayInUse", "serial") : error;
   }
 }
@@ -41,7 +43,7 @@ export function removeGateway(context: ServiceContext, caller: HomeCaller): Prom
 }
 
 /** Refuses an unknown serial exactly like a wrong pairing code. */
-async function verifyLabel(
+async function verifyPairingCode(
   context: ServiceContext,
   { userId }: HomeCaller,
   { serial, pairingCode, type }: ClaimInput,

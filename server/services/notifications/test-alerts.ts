@@ -1,4 +1,4 @@
-import { HOUR_MS, LIMITS, type TestAlert, UUID_PATTERN } from "@sillwatch/contract";
+import { HOUR_MS, LIMITS, type TestAlert } from "@sillwatch/contract";
 import type { QueuedNotice } from "../../domain/notifications/notice";
 import { RefusalError } from "../../domain/RefusalError";
 import { queueJob } from "../../infrastructure/jobs/job-queue";
@@ -60,9 +60,7 @@ export async function getTestAlert(
   { homeId, userId }: HomeCaller,
   { testAlertId }: { testAlertId: string },
 ): Promise<TestAlert> {
-  const testAlert = UUID_PATTERN.test(testAlertId)
-    ? await findTestAlert(database, { id: testAlertId, homeId, userId })
-    : undefined;
+  const testAlert = await findTestAlert(database, { id: testAlertId, homeId, userId });
   if (!testAlert) throw new RefusalError("notFound");
   return testAlert;
 }

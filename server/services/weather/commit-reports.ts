@@ -1,6 +1,6 @@
 import { WEATHER_REFRESH_INTERVAL_MS } from "@sillwatch/contract";
 import type { EpochMs } from "../../domain/time";
-import { applyReport } from "../../domain/weather/apply-report";
+import { applyWeatherReport } from "../../domain/weather/apply-report";
 import type { ParsedReport } from "../../domain/weather/parse-report";
 import { formatAnnouncement } from "../../i18n/announcements";
 import {
@@ -25,7 +25,7 @@ export function commitReports(context: ServiceContext, reports: FetchedReport[])
       const stored = storedRows.find(({ claimId }) => claimId === claim.claimId);
       if (!decision || !stored) continue;
 
-      const refreshed = applyReport(decision, stored, report, (warning) =>
+      const refreshed = applyWeatherReport(decision, stored, report, (warning) =>
         formatAnnouncement(warning, stored.ownerLanguage),
       );
       const dueAt = claimedAt + WEATHER_REFRESH_INTERVAL_MS;

@@ -1,5 +1,5 @@
 import type { ServiceContext } from "../context";
-import type { SweepTask } from "../SweepLoop";
+import type { SweepRun, SweepTask } from "../SweepLoop";
 import { RefreshRound } from "./RefreshRound";
 
 export const WEATHER_REFRESH_TASK: SweepTask = {
@@ -8,7 +8,7 @@ export const WEATHER_REFRESH_TASK: SweepTask = {
   runBatch: refreshDueHomes,
 };
 
-async function refreshDueHomes(context: ServiceContext, signal: AbortSignal): Promise<boolean> {
+async function refreshDueHomes(context: ServiceContext, { signal }: SweepRun): Promise<boolean> {
   const source = context.adapters.weather;
   if (source) await new RefreshRound(context, source, signal).run();
   return false;

@@ -6,7 +6,12 @@ import type { EpochMs } from "../../domain/time";
 import { updateAnnouncements } from "../../domain/weather/announcements";
 import type { WarningRecord } from "../../domain/weather/warning";
 import type { Database } from "../../infrastructure/postgres/database";
-import { deleteWeather, insertWeather } from "../../infrastructure/postgres/queries/weather";
+import {
+  deleteWeather,
+  insertWeather,
+  readWeather,
+  updateWeatherDueAt,
+} from "../../infrastructure/postgres/queries/weather";
 
 /** Makes the home's first fetch due at once, if it has a position. */
 export async function scheduleWeatherRefresh(
@@ -32,4 +37,15 @@ export async function resetWeather(decision: Decision, transaction: Database): P
   await scheduleWeatherRefresh(transaction, home, decision.now, endedWarnings);
   updateAnnouncements(decision, endedWarnings);
   decision.broadcasts.push(createInvalidateBroadcast(home.id));
+}
+
+/** Brings the refresh forward if a warning has been waiting for a gateway to announce it. */
+export async function schedulePendingAnnouncements(
+  { state: { home }, now }: Decision,
+  transaction: Database,
+): Promise<void> {
+  const { warnings } = await readWeather(transaction, home.id);
+  if (warnings.some(({ announcement }) => announcement === "pending")) {
+    await updateWeatherDueAt(transaction, home.id, now);
+  }
 }

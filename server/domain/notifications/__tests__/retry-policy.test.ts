@@ -2,9 +2,11 @@ import { DAY_MS } from "@sillwatch/contract";
 import { expect, test } from "vitest";
 import { getRetryDelayMs, isRetryable } from "../retry-policy";
 
-test("an urgent push waits at most two seconds, however often it has failed", () => {
-  const delays = [0, 1, 10, 300_000].map((retryCount) => getRetryDelayMs("urgentPush", retryCount));
-  expect(delays).toEqual([1_000, 2_000, 2_000, 2_000]);
+test("an urgent push is retried every 2 s for five minutes, and then every 15 s", () => {
+  const delays = [0, 1, 150, 300_000].map((retryCount) =>
+    getRetryDelayMs("urgentPush", retryCount),
+  );
+  expect(delays).toEqual([1_000, 2_000, 2_000, 15_000]);
 });
 
 test.each([

@@ -91,3 +91,12 @@ test("an incomplete report still ends the warning that it replaces", () => {
 test("a record is deleted a day after its expiry", () => {
   expect(merge(KNOWN, [], { now: 25 * HOUR_MS }).warnings).toEqual([]);
 });
+
+test("a severity that falls and rises again is new, although it replaces the first warning too", () => {
+  const first = merge([], [{ severity: "severe" }]);
+  const second = merge(first.warnings, [UPDATE]);
+
+  const third = merge(second.warnings, [{ id: "c", severity: "severe", replaces: ["a", "b"] }]);
+
+  expect(third.newIds).toEqual(["c"]);
+});

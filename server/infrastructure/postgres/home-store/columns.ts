@@ -31,6 +31,7 @@ export const HOME_COLUMNS: Columns<HomeRecord> = {
   silencedAt: "bigint",
   recentIncidents: "json",
   watchOverPausedUntil: "bigint",
+  deferredOfflineMail: "json",
   dueAt: "bigint",
   createdAt: "bigint",
 };
@@ -62,6 +63,7 @@ export const SENSOR_COLUMNS: Columns<SensorRecord> = {
   entryDoor: "boolean",
   watchOverHours: "smallint",
   watchOverSince: "bigint",
+  watchOverChangedAt: "bigint",
   inactivityAlert: "json",
   batteryPct: "smallint",
   lowBatteryNotified: "boolean",
@@ -72,6 +74,7 @@ export const SENSOR_COLUMNS: Columns<SensorRecord> = {
   lastLevel: "smallint",
   lastLevelAt: "bigint",
   lastReportAt: "bigint",
+  lostRecheckAt: "bigint",
   lastActivityAt: "bigint",
   lastActivityType: "text",
   dueAt: "bigint",

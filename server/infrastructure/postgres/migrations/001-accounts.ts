@@ -11,13 +11,13 @@ export const ACCOUNTS_MIGRATION = `
 
   create table sessions (
     id uuid primary key,
-    token_hash text not null unique,
+    token_hash text unique,
     user_id uuid not null references users on delete cascade,
     last_used_at bigint not null,
     magic_sign_in_at bigint
   );
   create index on sessions (user_id);
-  create index on sessions (last_used_at);
+  create index on sessions (last_used_at) where token_hash is not null;
 
   create table push_tokens (
     token text primary key,

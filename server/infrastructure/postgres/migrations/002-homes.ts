@@ -20,6 +20,7 @@ export const HOMES_MIGRATION = `
     silenced_at bigint,
     recent_incidents json not null,
     watch_over_paused_until bigint,
+    deferred_offline_mail json,
     due_at bigint,
     created_at bigint not null
   );
@@ -72,6 +73,7 @@ export const HOMES_MIGRATION = `
     entry_door boolean not null,
     watch_over_hours smallint not null,
     watch_over_since bigint,
+    watch_over_changed_at bigint,
     inactivity_alert json,
     battery_pct smallint,
     low_battery_notified boolean not null,
@@ -82,6 +84,7 @@ export const HOMES_MIGRATION = `
     last_level smallint,
     last_level_at bigint,
     last_report_at bigint,
+    lost_recheck_at bigint,
     last_activity_at bigint,
     last_activity_type text,
     due_at bigint,

@@ -3,13 +3,14 @@ import { type SelectQueryBuilder, sql } from "kysely";
 import type { EpochMs } from "../../../domain/time";
 import type { Database } from "../database";
 import type { Tables } from "../tables";
+import { lockKey } from "./advisory-lock";
 
 /** The expression of the index `events_by_minute`. */
 const EPOCH_MINUTE = sql<number>`occurred_at / 60000`;
 
 /** Makes processes take turns until `transaction` ends, since their batches could deadlock. */
-export async function lockRetention(transaction: Database): Promise<void> {
-  await sql`select pg_advisory_xact_lock(hashtext('sillwatch.retention'))`.execute(transaction);
+export function lockRetention(transaction: Database): Promise<void> {
+  return lockKey(transaction, "retention");
 }
 
 /** Deletes up to `limit` events from before the minute of `cutoff`, and returns their number. */

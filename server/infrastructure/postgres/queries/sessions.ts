@@ -54,6 +54,7 @@ export async function lockIdleSessionIds(
   const rows = await transaction
     .selectFrom("sessions")
     .select("id")
+    .where("tokenHash", "is not", null)
     .where("lastUsedAt", "<=", cutoff)
     .orderBy("lastUsedAt")
     .limit(limit)
@@ -61,6 +62,21 @@ export async function lockIdleSessionIds(
     .skipLocked()
     .execute();
   return rows.map(({ id }) => id);
+}
+
+/** Ends the sessions' bearer tokens, and deletes those sessions that have no push token. */
+export async function expireSessions(transaction: Database, sessionIds: string[]): Promise<void> {
+  const anySessionId = sql<string>`any(${sessionIds})`;
+  await transaction
+    .deleteFrom("sessions")
+    .where("id", "=", anySessionId)
+    .where(sql<boolean>`not exists (select from push_tokens where session_id = sessions.id)`)
+    .execute();
+  await transaction
+    .updateTable("sessions")
+    .set({ tokenHash: null })
+    .where("id", "=", anySessionId)
+    .execute();
 }
 
 /** The sessions' push tokens are deleted by cascade. */

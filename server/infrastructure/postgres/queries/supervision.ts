@@ -3,6 +3,8 @@ import type { SweepState } from "../../../domain/downtime";
 import type { EpochMs } from "../../../domain/time";
 import type { Database } from "../database";
 
+type Deadlines = { now: EpochMs; heartbeatCutoff: EpochMs; includesSensors: boolean };
+
 /** Locks the sweep state. Returns null before the first sweep. */
 export async function lockSweepState(transaction: Database): Promise<SweepState | null> {
   const { lastSweepAt, downtimes } = await transaction
@@ -23,8 +25,7 @@ export async function saveSweepState(transaction: Database, state: SweepState): 
 /** Takes up to `limit` homes from each deadline index, so no kind of deadline starves another. */
 export async function findDueHomeIds(
   database: Database,
-  now: EpochMs,
-  heartbeatCutoff: EpochMs,
+  { now, heartbeatCutoff, includesSensors }: Deadlines,
   limit: number,
 ): Promise<string[]> {
   const homes = database
@@ -38,7 +39,7 @@ export async function findDueHomeIds(
     .select("homeId")
     .where("dueAt", "<=", now)
     .orderBy("dueAt")
-    .limit(limit);
+    .limit(includesSensors ? limit : 0);
   const gateways = database
     .selectFrom("gateways")
     .select("homeId")

@@ -23,6 +23,20 @@ export async function insertWeather(
     .execute();
 }
 
+/** Leaves a fetch in flight alone, because its `dueAt` is the expiry of its claim. */
+export async function updateWeatherDueAt(
+  transaction: Database,
+  homeId: string,
+  dueAt: EpochMs,
+): Promise<void> {
+  await transaction
+    .updateTable("homeWeather")
+    .set({ dueAt })
+    .where("homeId", "=", homeId)
+    .where("claimId", "is", null)
+    .execute();
+}
+
 /** Returns the warnings that the deleted row held. */
 export async function deleteWeather(
   transaction: Database,

@@ -7,6 +7,4 @@ export type DeliveryTables = {
   notificationPreferences: PreferenceOverrides & { homeId: string; userId: string };
   deliveries: DeliveryRecord;
   testAlerts: DeliveryReport & { id: string; homeId: string; userId: string; createdAt: EpochMs };
-  /** One row for each live process. `lastSeenAt` is PostgreSQL's time, like the job queue's. */
-  jobRunners: { id: string; workerPoolIds: string[]; lastSeenAt: Date };
 };
