@@ -8,8 +8,14 @@ import {
   TEST_PASSWORD,
   test,
 } from "../harness/browser";
-import { confirmSheet, getField, getScreenTitle, submitSignIn } from "./account-helpers";
-import { getButton, waitForCachedText } from "./home-helpers";
+import {
+  confirmSheet,
+  getButton,
+  getField,
+  getScreenTitle,
+  submitSignIn,
+  waitForCachedText,
+} from "./helpers";
 
 test("Account shows the app's version and credits the place names", async ({
   page,

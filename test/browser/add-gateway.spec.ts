@@ -8,7 +8,7 @@ import {
   signUp,
   test,
 } from "../harness/browser";
-import { advanceClocks, getButton, getVisibleText } from "./home-helpers";
+import { advanceClocks, getButton, getVisibleText } from "./helpers";
 
 const NOT_FOUND_MESSAGE = "Gateway not found — check power and Wi-Fi";
 

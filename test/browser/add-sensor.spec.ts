@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@sillwatch/contract";
 import { createSensorDevice } from "../../dev/stand-ins/gateway/sensor-device";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { advanceClocks, getButton } from "./home-helpers";
+import { advanceClocks, getButton } from "./helpers";
 
 const UNKNOWN_SERIAL = "SN0000000000";
 

@@ -7,7 +7,7 @@ import {
   getPushBanner,
   test,
 } from "../harness/browser";
-import { advanceClocks, getButton, getPushTypes, getVisibleText } from "./home-helpers";
+import { advanceClocks, getButton, getPushTypes, getVisibleText } from "./helpers";
 
 async function createAlarm(server, options = {}) {
   const fixture = await createHome(server, options);

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@sillwatch/contract";
 import { createHome, expect, expectAccessible, getPushBanner, test } from "../harness/browser";
-import { getButton, getPushTypes, getVisibleText } from "./home-helpers";
+import { getButton, getPushTypes, getVisibleText } from "./helpers";
 
 const WATCH_OVER_SENSOR = { watchOver: true, watchOverHours: 2 };
 

@@ -1,12 +1,6 @@
 import { MINUTE_MS, SECOND_MS } from "@sillwatch/contract";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import {
-  advanceClocks,
-  getArmToggle,
-  getButton,
-  getPushTypes,
-  getVisibleText,
-} from "./home-helpers";
+import { advanceClocks, getArmToggle, getButton, getPushTypes, getVisibleText } from "./helpers";
 
 test("arming is pending until the gateway acknowledges", async ({ page, server, openApp }) => {
   const { homeId, owner, gateway } = await createHome(server);

@@ -1,5 +1,5 @@
 import { createHome, expect, expectAccessible, signUp, test } from "../harness/browser";
-import { getButton, getField, getScreenTitle } from "./account-helpers";
+import { getButton, getField, getScreenTitle } from "./helpers";
 
 const PLACE_FIELD = "Town, postal code or coordinates";
 const WEATHER_OFF = "Weather is off until this home has a position.";

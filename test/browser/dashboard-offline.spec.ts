@@ -1,6 +1,6 @@
 import { HOUR_MS } from "@sillwatch/contract";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { getArmToggle, getButton, OFFLINE_BAR, waitForCachedText } from "./home-helpers";
+import { getArmToggle, getButton, OFFLINE_BAR, waitForCachedText } from "./helpers";
 
 test("Acceptance check 11: Offline app", async ({ page, server, openApp }) => {
   const { home, owner } = await createHome(server);

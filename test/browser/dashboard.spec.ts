@@ -1,6 +1,6 @@
 import { HOUR_MS } from "@sillwatch/contract";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { getArmToggle, getButton, getVisibleText } from "./home-helpers";
+import { getArmToggle, getButton, getVisibleText } from "./helpers";
 
 test("a sensor's row follows its readings live", async ({ page, server, openApp }) => {
   const { homeId, owner, sensor } = await createHome(server);

@@ -1,6 +1,6 @@
 import { SECOND_MS } from "@sillwatch/contract";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { advanceClocks, getArmToggle, getButton, getVisibleText } from "./home-helpers";
+import { advanceClocks, getArmToggle, getButton, getVisibleText } from "./helpers";
 
 const ENTRY_DOOR = { name: "Front door", entryDoor: true };
 

@@ -2,8 +2,7 @@ import { randomUUID } from "node:crypto";
 import { MINUTE_MS } from "@sillwatch/contract";
 import { seedEvents } from "../api/seed-events";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { getButton } from "./account-helpers";
-import { BYTE_ORDER_MARK, downloadCsv } from "./records-helpers";
+import { BYTE_ORDER_MARK, downloadCsv, getButton } from "./helpers";
 
 const getDay = (page, title) => page.getByRole("listitem").filter({ hasText: title });
 

@@ -1,8 +1,7 @@
 import { LIMITS, MINUTE_MS } from "@sillwatch/contract";
 import { seedEvents } from "../api/seed-events";
 import { createHome, expect, expectAccessible, START_TIME, test } from "../harness/browser";
-import { getButton } from "./account-helpers";
-import { BYTE_ORDER_MARK, downloadCsv, selectFilter } from "./records-helpers";
+import { BYTE_ORDER_MARK, downloadCsv, getButton, selectFilter } from "./helpers";
 
 test("Export CSV downloads the filtered events with one BOM", async ({ page, server, openApp }) => {
   const { homeId, owner, sensor } = await createHome(server, { sensor: { name: '玄関,"北"' } });

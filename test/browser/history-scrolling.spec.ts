@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from "@sillwatch/contract";
 import { seedEvents } from "../api/seed-events";
 import { createHome, expect, START_TIME, test } from "../harness/browser";
-import { getButton } from "./account-helpers";
+import { getButton } from "./helpers";
 
 const LIST_LABEL = "Events, newest first";
 const MAX_MOUNTED_ROWS = 100;

@@ -1,9 +1,14 @@
 import { HOUR_MS } from "@sillwatch/contract";
 import { seedEvents } from "../api/seed-events";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { getButton, getScreenTitle } from "./account-helpers";
-import { getVisibleText, OFFLINE_BAR, waitForCachedText } from "./home-helpers";
-import { selectFilter } from "./records-helpers";
+import {
+  getButton,
+  getScreenTitle,
+  getVisibleText,
+  OFFLINE_BAR,
+  selectFilter,
+  waitForCachedText,
+} from "./helpers";
 
 const getRowTimes = (page) => getVisibleText(page, /^\d\d:\d\d( \w+)?$/);
 

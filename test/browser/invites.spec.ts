@@ -9,12 +9,12 @@ import {
 } from "../harness/browser";
 import {
   confirmSheet,
+  getButton,
   getField,
   getScreenTitle,
   readMailedLink,
   submitSignUp,
-} from "./account-helpers";
-import { getButton } from "./home-helpers";
+} from "./helpers";
 
 const INVITED_EMAIL = "invited@example.com";
 

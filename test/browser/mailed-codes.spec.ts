@@ -1,7 +1,6 @@
 import { MINUTE_MS } from "@sillwatch/contract";
 import { expect, expectAccessible, readMailedCode, signIn, signUp, test } from "../harness/browser";
-import { getField, getScreenTitle, readMailedLink, submitSignIn } from "./account-helpers";
-import { getButton } from "./home-helpers";
+import { getButton, getField, getScreenTitle, readMailedLink, submitSignIn } from "./helpers";
 
 const EMAIL = "owner+home@example.com";
 

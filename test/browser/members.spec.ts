@@ -1,6 +1,5 @@
 import { createHome, expect, expectAccessible, getPushBanner, test } from "../harness/browser";
-import { confirmSheet } from "./account-helpers";
-import { getButton } from "./home-helpers";
+import { confirmSheet, getButton } from "./helpers";
 
 test("Members shows roles, and who cannot be reached at all", async ({ page, server, openApp }) => {
   const { home, homeId, owner } = await createHome(server, { isEmailVerified: true });

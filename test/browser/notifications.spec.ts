@@ -8,9 +8,7 @@ import {
   signUp,
   test,
 } from "../harness/browser";
-import { getButton } from "./home-helpers";
-
-const getSwitch = (page, name) => page.getByRole("switch", { name, exact: true });
+import { getButton, getSwitch } from "./helpers";
 
 test("each event type has a push switch and a mail switch", async ({ page, server, openApp }) => {
   const { homeId, owner } = await createHome(server);

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "@sillwatch/contract";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { getButton, getVisibleText } from "./home-helpers";
+import { getButton, getVisibleText } from "./helpers";
 
 const getSensorPath = ({ homeId, sensor }) => `homes/${homeId}/sensors/${sensor.id}`;
 

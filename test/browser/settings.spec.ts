@@ -1,6 +1,5 @@
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { confirmSheet, getField, getScreenTitle } from "./account-helpers";
-import { getButton } from "./home-helpers";
+import { confirmSheet, getButton, getField, getScreenTitle } from "./helpers";
 
 async function openOwnerSettings(server, openApp) {
   const fixture = await createHome(server);

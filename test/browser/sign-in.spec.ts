@@ -1,6 +1,5 @@
 import { expect, expectAccessible, signUp, TEST_PASSWORD, test } from "../harness/browser";
-import { getField, getScreenTitle, submitSignIn, submitSignUp } from "./account-helpers";
-import { getButton } from "./home-helpers";
+import { getButton, getField, getScreenTitle, submitSignIn, submitSignUp } from "./helpers";
 
 test("Acceptance check 1: Empty start", async ({ page, server, openApp }) => {
   const user = await signUp(server);

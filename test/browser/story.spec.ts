@@ -1,7 +1,13 @@
 import { createSensorDevice } from "../../dev/stand-ins/gateway/sensor-device";
 import { createGateway, expect, getPushBanner, test } from "../harness/browser";
-import { getField, getScreenTitle, submitSignUp } from "./account-helpers";
-import { getArmToggle, getButton, getVisibleText } from "./home-helpers";
+import {
+  getArmToggle,
+  getButton,
+  getField,
+  getScreenTitle,
+  getVisibleText,
+  submitSignUp,
+} from "./helpers";
 
 test("a new user sets up a home, is told of an impact, silences it and finds it in History", async ({
   page,

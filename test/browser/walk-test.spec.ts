@@ -1,5 +1,5 @@
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { getButton } from "./home-helpers";
+import { getButton } from "./helpers";
 
 async function startWalkTest({ page, openApp }, { homeId, owner, gateway }) {
   await openApp(owner, { path: `homes/${homeId}` });

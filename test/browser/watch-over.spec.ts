@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "@sillwatch/contract";
 import { seedEvents } from "../api/seed-events";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { confirmSheet, getButton, getScreenTitle } from "./account-helpers";
+import { confirmSheet, getButton, getScreenTitle } from "./helpers";
 
 const getChart = (page) => page.getByRole("img", { name: "Hours with activity" });
 

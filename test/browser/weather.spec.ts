@@ -1,7 +1,6 @@
 import { DAY_MS, HOUR_MS, WEATHER_REFRESH_INTERVAL_MS } from "@sillwatch/contract";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { getButton, getScreenTitle } from "./account-helpers";
-import { getPushTypes, waitForCachedText } from "./home-helpers";
+import { getButton, getPushTypes, getScreenTitle, waitForCachedText } from "./helpers";
 
 const getWarning = (page) => page.getByRole("heading", { name: "Heavy rain warning" });
 
@@ -11,7 +10,7 @@ async function createHomeWithWeather(server, options = {}) {
   return { ...fixture, path: `homes/${fixture.homeId}/weather` };
 }
 
-test("Weather warning", async ({ page, server, openApp }) => {
+test("Acceptance check 10: Weather warning", async ({ page, server, openApp }) => {
   const { home, owner, gateway } = await createHomeWithWeather(server);
   await home.updateSettings({ voiceWarnings: true });
   await openApp(owner, { path: `homes/${home.id}` });

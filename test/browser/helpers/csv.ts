@@ -1,13 +1,8 @@
 import { readFile } from "node:fs/promises";
 import type { Page } from "@playwright/test";
-import { getButton } from "./account-helpers";
+import { getButton } from "./locators";
 
 export const BYTE_ORDER_MARK = "\uFEFF";
-
-export async function selectFilter(page: Page, filterName: string, optionName: string) {
-  await page.getByRole("button", { name: `${filterName}:` }).click();
-  await page.getByRole("radio", { name: new RegExp(`^${optionName}`) }).click();
-}
 
 export async function downloadCsv(page: Page, buttonName: string) {
   const pendingDownload = page.waitForEvent("download");
