@@ -1,5 +1,6 @@
 import { SECOND_MS } from "@sillwatch/contract";
 import * as Location from "expo-location";
+import pTimeout from "p-timeout";
 import type { Locator, Position, PositionResult } from "@/domain/ports/Locator";
 
 const POSITION_TIMEOUT_MS = 15 * SECOND_MS;
@@ -10,11 +11,10 @@ export const locator: Locator = {
       const { granted } = await Location.requestForegroundPermissionsAsync();
       if (!granted) return { status: "denied" };
       // getCurrentPositionAsync has no timeout option, and can wait indefinitely indoors.
-      const location = await Promise.race([
+      const location = await pTimeout(
         Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
-        new Promise<null>((resolve) => setTimeout(() => resolve(null), POSITION_TIMEOUT_MS)),
-      ]);
-      if (location === null) return { status: "unavailable" };
+        { milliseconds: POSITION_TIMEOUT_MS },
+      );
       return { status: "found", position: toPosition(location.coords) };
     } catch {
       return { status: "unavailable" };

@@ -1,8 +1,17 @@
-import type { Language, PushTarget } from "@sillwatch/contract";
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { type Language, SECOND_MS } from "@sillwatch/contract";
 import * as Notifications from "expo-notifications";
+import pTimeout from "p-timeout";
 import type { DevicePushToken, PushPermission, PushReceiver } from "@/domain/ports/PushReceiver";
-import { createAndroidChannels } from "@/infrastructure/push/android-channels";
+import {
+  createAndroidChannels,
+  isAlarmChannelBlocked,
+} from "@/infrastructure/push/android-channels";
+import { parsePushPermission } from "@/infrastructure/push/push-permission";
+import { subscribeToTaps } from "@/infrastructure/push/push-taps";
 import { parsePushTarget } from "@/infrastructure/push/push-target";
+
+const TOKEN_TIMEOUT_MS = 15 * SECOND_MS;
 
 export function createPushReceiver(language: Language): PushReceiver {
   const channelsCreated = createAndroidChannels(language).catch(console.warn);
@@ -17,22 +26,31 @@ export function createPushReceiver(language: Language): PushReceiver {
   });
 
   return {
-    getPermission: () => Notifications.getPermissionsAsync().then(toPermission),
-    requestPermission: () =>
-      channelsCreated.then(() => Notifications.requestPermissionsAsync()).then(toPermission),
-    getToken: () => Notifications.getDevicePushTokenAsync().then(toDeviceToken),
+    getPermission,
+    async requestPermission(): Promise<PushPermission> {
+      await channelsCreated;
+      await Notifications.requestPermissionsAsync();
+      return getPermission();
+    },
+    getToken,
     onTokenChange,
-    onOpen,
+    onOpen: (listener) => subscribeToTaps(Notifications, AsyncStorage, listener),
     revokeToken: Notifications.unregisterForNotificationsAsync,
     dismissDelivered,
   };
 }
 
-function toPermission(response: Notifications.NotificationPermissionsStatus): PushPermission {
-  // Android 13 and later can report `granted` with notifications off, which only `status` shows.
-  if (response.status === "granted") return "granted";
-  // They also report the status `denied` before the first prompt.
-  return response.canAskAgain && !response.granted ? "undetermined" : "denied";
+async function getPermission(): Promise<PushPermission> {
+  const response = await Notifications.getPermissionsAsync();
+  return parsePushPermission(response, await isAlarmChannelBlocked());
+}
+
+async function getToken(): Promise<DevicePushToken> {
+  // iOS reports neither a token nor an error while APNs is unreachable.
+  const token = await pTimeout(Notifications.getDevicePushTokenAsync(), {
+    milliseconds: TOKEN_TIMEOUT_MS,
+  });
+  return toDeviceToken(token);
 }
 
 function toDeviceToken({ type, data }: Notifications.DevicePushToken): DevicePushToken {
@@ -46,25 +64,7 @@ function onTokenChange(listener: (token: DevicePushToken) => void): () => void {
   return () => subscription.remove();
 }
 
-function onOpen(listener: (target: PushTarget) => void): () => void {
-  let lastTapKey: string | undefined;
-
-  const handleResponse = ({ notification }: Notifications.NotificationResponse): void => {
-    Notifications.clearLastNotificationResponse();
-    const target = parsePushTarget(notification.request);
-    // The tap that started the app can arrive both as the last response and as an event.
-    const tapKey = `${notification.request.identifier}/${target?.eventId}`;
-    if (target === null || tapKey === lastTapKey) return;
-    lastTapKey = tapKey;
-    listener(target);
-  };
-
-  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
-  const launchResponse = Notifications.getLastNotificationResponse();
-  if (launchResponse) handleResponse(launchResponse);
-  return () => subscription.remove();
-}
-
+/** A push that Android displayed in the background has no readable `homeId`, so it is kept. */
 async function dismissDelivered(homeId?: string): Promise<void> {
   if (homeId === undefined) return Notifications.dismissAllNotificationsAsync();
   const notifications = await Notifications.getPresentedNotificationsAsync();
