@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { text } from "node:stream/consumers";
-import { expect, onTestFinished, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { createAxiosApi } from "@/infrastructure/api/axios-api";
 
 const CALLER = { token: "token-1", language: "ja" };
@@ -58,6 +58,20 @@ test("the server's 503 counts as unreachable", async () => {
 
 test("a call that times out is unanswered", async () => {
   expect(await callServer(() => {}, REQUEST, 50)).toEqual({ kind: "unanswered" });
+});
+
+test("a network error after the timeout is unanswered", async () => {
+  vi.useFakeTimers({ toFake: ["Date"] });
+  onTestFinished(() => vi.useRealTimers());
+  const outcome = await callServer((request) => {
+    vi.advanceTimersByTime(15_000);
+    request.destroy();
+  });
+  expect(outcome).toEqual({ kind: "unanswered" });
+});
+
+test("a network error before the timeout counts as unreachable", async () => {
+  expect(await callServer((request) => request.destroy())).toEqual({ kind: "neverSent" });
 });
 
 test.each([202, 204])("an empty %i is accepted", async (status) => {

@@ -19,12 +19,14 @@ export function createAxiosApi(serverUrl: string, timeoutMs = CALL_TIMEOUT_MS): 
       request: ApiRequest<Key>,
       caller: Caller,
     ): Promise<CallOutcome<RouteResult<Key>>> {
+      const deadlineMs = Date.now() + timeoutMs;
       try {
         const response = await client.request(buildRequestConfig(request, caller));
         return parseResponse(response) as CallOutcome<RouteResult<Key>>;
       } catch (error) {
         const isTimeout = isAxiosError(error) && error.code === AxiosError.ETIMEDOUT;
-        return { kind: isTimeout ? "unanswered" : "neverSent" };
+        // Android reports an expired timeout as a network error, so the elapsed time also counts.
+        return { kind: isTimeout || Date.now() >= deadlineMs ? "unanswered" : "neverSent" };
       }
     },
   };
