@@ -1,9 +1,6 @@
 import type { LinkingOptions, PathConfig } from "@react-navigation/native";
 import { WEB_APP_PATH } from "@sillwatch/contract";
 import { Platform } from "react-native";
-import { ACCOUNT_PATHS } from "@/app/routes/account-routes";
-import { HOME_PATHS } from "@/app/routes/home-routes";
-import { RECORDS_PATHS } from "@/app/routes/records-routes";
 import type { RootParams, TabParams } from "@/screens/navigation/params";
 
 const TAB_PATHS: PathConfig<TabParams> = {
@@ -20,9 +17,24 @@ export function createLinking(prefix: string): LinkingOptions<RootParams> {
       screens: {
         HomeList: "",
         HomeTabs: TAB_PATHS,
-        ...HOME_PATHS,
-        ...ACCOUNT_PATHS,
-        ...RECORDS_PATHS,
+        AddGateway: "homes/:homeId/add-gateway",
+        AddSensor: "homes/:homeId/add-sensor",
+        SensorDetail: "homes/:homeId/sensors/:sensorId",
+        AlertDetail: "alerts/:alertId",
+        WalkTest: "homes/:homeId/walk-test",
+        CreateHome: "create-home",
+        HomeLocation: "homes/:homeId/location",
+        EntryRecords: "homes/:homeId/entry-records",
+        WatchOver: "homes/:homeId/sensors/:sensorId/watch-over",
+        Weather: "homes/:homeId/weather",
+        SignIn: "sign-in",
+        SignUp: "sign-up",
+        MagicCode: "magic",
+        VerifyEmail: "verify",
+        Account: "account",
+        ChangePassword: "account/password",
+        EnterInvite: "invite",
+        NotificationSettings: "homes/:homeId/notifications",
       },
     },
   };

@@ -23,7 +23,8 @@ export type Protection =
 /** Returns the most urgent fact about `home` at the server time `nowMs`. */
 export function getProtection(home: HomeSummary, nowMs: number): Protection {
   if (isFuture(home.sirenUntil, nowMs)) return "alarm";
-  if (isFuture(home.entryDelayUntil, nowMs)) return "entryDelay";
+  // An expired delay counts until the server reports the alarm or the disarm that ended it.
+  if (home.entryDelayUntil !== null) return "entryDelay";
   if (home.gatewayStatus === null) return "noGateway";
   if (home.gatewayStatus === "pairing") return "gatewayPairing";
   if (home.gatewayStatus === "offline") return "gatewayOffline";

@@ -1,4 +1,4 @@
-import type { IsoDateTime, Sensor } from "@sillwatch/contract";
+import type { Gateway, IsoDateTime, Sensor } from "@sillwatch/contract";
 
 export type SignalQuality = "good" | "fair" | "weak" | "unknown";
 export type ArmProblem = { sensor: Sensor; kind: "open" | "lost" | "pairing" };
@@ -7,6 +7,7 @@ export type WalkTestResult = "passed" | "tooWeak" | "waiting";
 const MIN_GOOD_RSSI_DBM = -70;
 const MIN_FAIR_RSSI_DBM = -85;
 const DOOR_NAME = /\bdoor\b|ドア|玄関|扉|勝手口/i;
+const WINDOW_NAME = /\bwindow\b|窓/i;
 
 export function getSignalQuality(rssi: number | null): SignalQuality {
   if (rssi === null) return "unknown";
@@ -14,13 +15,20 @@ export function getSignalQuality(rssi: number | null): SignalQuality {
   return rssi >= MIN_FAIR_RSSI_DBM ? "fair" : "weak";
 }
 
-/** Selects icons and labels only: the hardware is the same on doors and windows. */
-export function getOpeningKind({ entryDoor, name }: Sensor): "door" | "window" {
-  return entryDoor || DOOR_NAME.test(name) ? "door" : "window";
+/** Selects an icon from what the owner entered: the hardware is the same on doors and windows. */
+export function getOpeningKind({ entryDoor, name }: Sensor): "door" | "window" | "unknown" {
+  if (entryDoor) return "door";
+  const namesDoor = DOOR_NAME.test(name);
+  if (namesDoor === WINDOW_NAME.test(name)) return "unknown";
+  return namesDoor ? "door" : "window";
 }
 
 export function isSensorReachable({ status }: Sensor): boolean {
   return status !== "lost" && status !== "pairing";
+}
+
+export function isActivityUnknown(sensor: Sensor, gateway: Gateway | null): boolean {
+  return gateway?.status !== "online" || !isSensorReachable(sensor);
 }
 
 /** Returns the security sensors that would leave a gap if the home were armed now. */

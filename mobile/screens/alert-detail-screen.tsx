@@ -18,7 +18,7 @@ export function AlertDetailScreen({ route }: ScreenProps<"AlertDetail">): ReactE
   const { t } = useTranslation();
   const goBack = useGoBack();
   const openHome = useOpenHome();
-  const resource = useAlert(route.params.alertId);
+  const resource = useAlert(route.params.alertId, route.params.homeId);
   const homeId = resource.data?.homeId ?? route.params.homeId;
   const home = useHomeSummary(homeId);
   const nowMs = useServerNow(SECOND_MS);
@@ -27,38 +27,51 @@ export function AlertDetailScreen({ route }: ScreenProps<"AlertDetail">): ReactE
   const [reviewAlertId, setReviewAlertId] = useState<string | null>(null);
 
   return (
-    <ShownSirenContext value={sirenState === "sounding" ? homeId : undefined}>
-      <ScreenShell
-        title={t("alert.title")}
-        action={
-          homeId !== undefined && (
-            <IconButton icon="home" label={t("alert.openHome")} onPress={() => openHome(homeId)} />
-          )
-        }
-        resource={resource}
-        timezone={resource.data?.timezone}
-        footer={(alert) => (
-          <>
-            {(sirenState === "sounding" || sirenState === "stopOverdue") && (
-              <SilenceButton alertId={alert.id} />
-            )}
-            {alert.reviewedAt === null ? (
-              <Button
-                variant={sirenState === "ended" || sirenState === "none" ? "primary" : "outline"}
-                label={t("alert.review.action")}
-                onPress={() => setReviewAlertId(alert.id)}
+    <>
+      <ShownSirenContext value={sirenState === "sounding" ? homeId : undefined}>
+        <ScreenShell
+          title={t("alert.title")}
+          action={
+            homeId !== undefined && (
+              <IconButton
+                icon="home"
+                label={t("alert.openHome")}
+                onPress={() => openHome(homeId)}
               />
-            ) : (
-              <Button variant="outline" label={t("common.done")} onPress={goBack} />
-            )}
-          </>
-        )}
-      >
-        {(alert) => <AlertDetail alert={alert} sirenState={sirenState} nowMs={nowMs} />}
-      </ScreenShell>
+            )
+          }
+          resource={resource}
+          timezone={resource.data?.timezone}
+          footer={(alert) => (
+            <>
+              {(sirenState === "sounding" || sirenState === "stopOverdue") && (
+                <SilenceButton alertId={alert.id} />
+              )}
+              {alert.reviewedAt === null ? (
+                <Button
+                  variant={sirenState === "ended" || sirenState === "none" ? "primary" : "outline"}
+                  label={t("alert.review.action")}
+                  onPress={() => setReviewAlertId(alert.id)}
+                />
+              ) : (
+                <Button variant="outline" label={t("common.done")} onPress={goBack} />
+              )}
+            </>
+          )}
+        >
+          {(alert) => (
+            <AlertDetail
+              alert={alert}
+              sirenState={sirenState}
+              isOffline={resource.freshness === "offline"}
+              nowMs={nowMs}
+            />
+          )}
+        </ScreenShell>
+      </ShownSirenContext>
       {reviewAlertId !== null && (
         <ReviewSheet alertId={reviewAlertId} onClose={() => setReviewAlertId(null)} />
       )}
-    </ShownSirenContext>
+    </>
   );
 }

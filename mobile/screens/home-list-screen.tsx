@@ -27,7 +27,7 @@ export function HomeListScreen({ navigation }: ScreenProps<"HomeList">): ReactEl
       action={
         <IconButton
           icon="account"
-          label={t("homes.account")}
+          label={t("account.title")}
           onPress={() => navigation.navigate("Account")}
         />
       }

@@ -3,8 +3,8 @@ import type { Member } from "@sillwatch/contract";
 import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MemberRow } from "@/components/members/member-row";
-import { isReachable } from "@/components/members/member-view";
-import { ReachCard } from "@/components/members/reach-card";
+import { isMemberReachable } from "@/components/members/member-view";
+import { ReachabilityCard } from "@/components/members/reachability-card";
 import { Banner, Button, SectionLabel, Text } from "@/design-system";
 import { useHomeSummary } from "@/screens/hooks/use-homes";
 import { useResource } from "@/screens/hooks/use-resource";
@@ -57,7 +57,7 @@ export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
     >
       {(members) => (
         <>
-          {members.some((member) => member.userId === userId && !isReachable(member)) && (
+          {members.some((member) => member.userId === userId && !isMemberReachable(member)) && (
             <Banner
               tone="amber"
               icon="bell-off"
@@ -66,7 +66,7 @@ export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
               onPress={() => navigation.navigate("NotificationSettings", { homeId })}
             />
           )}
-          <ReachCard members={members} />
+          <ReachabilityCard members={members} />
           {isOwner && <PendingInvites home={home} />}
           <SectionLabel>{t("members.people")}</SectionLabel>
           {members.map((member) => (
@@ -77,7 +77,7 @@ export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
               onRemove={isOwner && member.role !== "owner" ? setMemberToRemove : undefined}
             />
           ))}
-          {!members.every(isReachable) && (
+          {!members.every(isMemberReachable) && (
             <Text variant="caption" color="muted">
               {t("members.reach.advice")}
             </Text>

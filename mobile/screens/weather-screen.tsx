@@ -1,9 +1,9 @@
 import { type Dashboard, SECOND_MS } from "@sillwatch/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getWeatherProblemView } from "@/components/dashboard/weather-row-view";
 import { WarningCard } from "@/components/weather/warning-card";
 import { WeatherOffState } from "@/components/weather/weather-off-state";
+import { getWeatherProblemView } from "@/components/weather/weather-problem-view";
 import { WeatherReport } from "@/components/weather/weather-report";
 import { Banner, ListRow, SectionLabel } from "@/design-system";
 import { getActiveWarnings } from "@/domain/warnings";

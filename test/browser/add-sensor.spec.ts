@@ -89,3 +89,25 @@ test("leaving during the wait says that the sensor is not paired", async ({
   await expect(page.getByText("Front door is not paired yet")).toBeVisible();
   await expect(getButton(page, "Front door Not paired · not guarding")).toBeVisible();
 });
+
+test("Pair again pairs a sensor that was out of range, without a copy", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { home, owner, gateway } = await createHome(server);
+  const device = createSensorDevice();
+  const input = { homeId: home.id, serial: device.serial, name: "Front door" };
+  const { id } = await owner.call("POST /homes/:homeId/sensors", input);
+  await openApp(owner, { path: `homes/${home.id}/sensors/${id}` });
+
+  await getButton(page, "Pair again").click();
+  await getButton(page, "Pair sensor").click();
+  await expect(page.getByRole("timer")).toBeVisible();
+  gateway.sensorDevices.push(device);
+  await gateway.checkIn(device);
+
+  await expect(page.getByRole("heading", { name: "Sensor paired" })).toBeVisible();
+  const { sensors } = await home.getDashboard();
+  expect(sensors.slice(1)).toMatchObject([{ id, name: "Front door", status: "ok" }]);
+});

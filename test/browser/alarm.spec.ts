@@ -7,15 +7,7 @@ import {
   getPushBanner,
   test,
 } from "../harness/browser";
-import { advanceClocks, getButton, getPushTypes, getVisibleText } from "./helpers";
-
-async function createAlarm(server, options = {}) {
-  const fixture = await createHome(server, options);
-  await fixture.home.arm();
-  await fixture.sensor.strike();
-  const [alarm] = await fixture.home.getEvents("impact");
-  return { ...fixture, alertId: alarm.id };
-}
+import { advanceClocks, createAlarm, getButton, getPushTypes, getVisibleText } from "./helpers";
 
 test("Acceptance check 3: Armed impact", async ({ page, server, openApp }) => {
   const { home, owner, members, sensor } = await createHome(server, { memberCount: 2 });
@@ -81,20 +73,6 @@ test("Tap lost at cold start: the second home's alert opens and leads to that ho
   await expect(getVisibleText(page, "Shop door")).toBeVisible();
   await getButton(page, "Open home").click();
   await expect(page.getByRole("heading", { name: "Shop" })).toBeVisible();
-});
-
-test("the alarm bar shows another home's alarm and opens it", async ({ page, server, openApp }) => {
-  const { homeId, owner } = await createHome(server);
-  await openApp(owner, { path: `homes/${homeId}` });
-
-  await createAlarm(server, { owner, name: "Shop" });
-  const bar = page.getByRole("alert").getByRole("button", { name: "Alarm sounding Shop" });
-  await expect(bar).toBeVisible();
-  await expectAccessible(page);
-  await bar.click();
-
-  await expect(getButton(page, "Silence alarm")).toBeVisible();
-  await expect(bar).toBeHidden();
 });
 
 test("an unacknowledged silence is pending, then a warning", async ({ page, server, openApp }) => {

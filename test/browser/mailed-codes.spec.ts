@@ -1,6 +1,13 @@
 import { MINUTE_MS } from "@sillwatch/contract";
 import { expect, expectAccessible, readMailedCode, signIn, signUp, test } from "../harness/browser";
-import { getButton, getField, getScreenTitle, readMailedLink, submitSignIn } from "./helpers";
+import {
+  confirmSheet,
+  getButton,
+  getField,
+  getScreenTitle,
+  readMailedLink,
+  submitSignIn,
+} from "./helpers";
 
 const EMAIL = "owner+home@example.com";
 
@@ -10,8 +17,8 @@ async function requestMagicLink(server) {
 }
 
 async function signInWithMailedCode(page, server) {
-  await getButton(page, "Mail me a magic link").click();
-  await expect(page.getByRole("heading", { name: "Check your mail" })).toBeVisible();
+  await getButton(page, "Send me a magic link").click();
+  await expect(page.getByRole("heading", { name: "Check your e-mail" })).toBeVisible();
   await getField(page, "Code").fill(await readMailedCode(server, EMAIL));
   await getButton(page, "Sign in").click();
 }
@@ -19,7 +26,7 @@ async function signInWithMailedCode(page, server) {
 test("a mailed code signs a new address in", async ({ page, server, openApp }) => {
   await openApp(null);
   await getField(page, "E-mail").fill(EMAIL);
-  await getButton(page, "Mail me a magic link").click();
+  await getButton(page, "Send me a magic link").click();
   await expect(getScreenTitle(page, "Magic link")).toBeVisible();
   await expectAccessible(page);
 
@@ -147,4 +154,33 @@ test("an address that another device confirmed shows as confirmed", async ({
   await page.keyboard.press("Enter");
 
   await expect(page.getByRole("heading", { name: "Address confirmed" })).toBeVisible();
+});
+
+test("a magic link opened during its own session says so", async ({ page, server, openApp }) => {
+  await openApp(await signUp(server, { email: EMAIL }));
+
+  await page.goto(await requestMagicLink(server));
+
+  await expect(page.getByRole("heading", { name: "You're already signed in" })).toBeVisible();
+  await getButton(page, "Stay signed in").click();
+  await expect(getScreenTitle(page, "Your homes")).toBeVisible();
+});
+
+test("another account's magic link works after the sign-out that it offers", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await openApp(await signUp(server));
+  const link = await requestMagicLink(server);
+
+  await page.goto(link);
+  await expect(page.getByText(`This link is for ${EMAIL}.`)).toBeVisible();
+  await expectAccessible(page);
+  await getButton(page, "Sign out").click();
+  await confirmSheet(page, "Sign out");
+  await page.goto(link);
+  await getButton(page, "Sign in").click();
+
+  await expect(getScreenTitle(page, "Your homes")).toBeVisible();
 });

@@ -9,7 +9,7 @@ test("Members shows roles, and who cannot be reached at all", async ({ page, ser
   await openApp(owner, { path: `homes/${homeId}/members` });
 
   await expect(page.getByText("1 of 2")).toBeVisible();
-  await expect(page.getByText("Owner · you · Push and mail")).toBeVisible();
+  await expect(page.getByText("Owner · you · Push and e-mail")).toBeVisible();
   await expect(page.getByText("Member · Can't be reached")).toBeVisible();
   await expectAccessible(page);
 });

@@ -17,7 +17,7 @@ test("each event type has a push switch and a mail switch", async ({ page, serve
 
   await expect(page.getByRole("switch")).toHaveCount(EVENT_TYPES.length * CHANNELS.length);
   await expect(getSwitch(page, "Push: Low battery")).toBeChecked();
-  await expect(getSwitch(page, "Mail: Low battery")).not.toBeChecked();
+  await expect(getSwitch(page, "E-mail: Low battery")).not.toBeChecked();
   await expectAccessible(page);
 });
 
@@ -58,7 +58,7 @@ test("a test alert arrives by push and by mail", async ({ page, server, openApp 
   await getButton(page, "Send me a test alert").click();
 
   await expect(page.getByText("Push: sent")).toBeVisible();
-  await expect(page.getByText("Mail: sent")).toBeVisible();
+  await expect(page.getByText("E-mail: sent")).toBeVisible();
   await expect(getPushBanner(page)).toContainText(/test/i);
   expect((await readLatestMail(server, owner.email)).subject).toMatch(/test/i);
 });
@@ -73,7 +73,7 @@ test("a test alert says why each channel cannot deliver", async ({ page, server,
   await getButton(page, "Send me a test alert").click();
 
   await expect(page.getByText("Push: no device is registered")).toBeVisible();
-  await expect(page.getByText("Mail: address not confirmed")).toBeVisible();
+  await expect(page.getByText("E-mail: address not confirmed")).toBeVisible();
   await expectAccessible(page);
 });
 
@@ -85,6 +85,8 @@ test.describe("on a server without a push sender", () => {
 
     await openApp(owner, { path: `homes/${homeId}/notifications` });
 
-    await expect(page.getByText("This server can't send pushes. Use mail instead.")).toBeVisible();
+    await expect(
+      page.getByText("This server can't send pushes. Use e-mail instead."),
+    ).toBeVisible();
   });
 });

@@ -9,6 +9,7 @@ const timeFormat = new TimeFormat(createTranslator("en").t, "Asia/Tokyo", "Asia/
 const getView = (fields, isLive = true) =>
   getArmStatusView(createHome({ armChangedAt: toIsoTime(-60), armPendingSince: null, ...fields }), {
     securitySensorCount: 2,
+    openSensorCount: 0,
     isLive,
     timeFormat,
     nowMs: NOW_MS,
@@ -31,6 +32,7 @@ test.each([
   { guardingSensorCount: 0 },
   { sirenUntil: toIsoTime(1) },
   { entryDelayUntil: toIsoTime(1) },
+  { entryDelayUntil: toIsoTime(-1) },
 ])("an armed home with %o is not green", (fields) => {
   expect(getView(fields).tone).not.toBe("green");
 });

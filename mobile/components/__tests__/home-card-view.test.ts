@@ -33,3 +33,7 @@ test.each([
   expect(view.statusKey).toBe(`homes.status.${expectedStatus}`);
   expect(view.tone).not.toBe("green");
 });
+
+test("a cached home does not say that its gateway is online", () => {
+  expect(getView({}, false).gatewayKey).toBe("homes.gateway.unknown");
+});

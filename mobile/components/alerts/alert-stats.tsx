@@ -4,16 +4,17 @@ import { useTranslation } from "react-i18next";
 import { getOpenStateText } from "@/components/sensors/sensor-row-view";
 import { type Stat, StatTiles } from "@/design-system";
 import { isNotified } from "@/domain/alerts";
-import { getOpeningKind, isSensorReachable } from "@/domain/sensors";
+import { isSensorReachable } from "@/domain/sensors";
 import { translateText } from "@/i18n/keys";
+
+type AlertStatsProps = { alert: Alert; isOffline: boolean };
 
 const MAX_LEVEL = 5;
 
 export const AlertStats = memo(function AlertStats({
   alert: { level, sensor, gateway, deliveries },
-}: {
-  alert: Alert;
-}): ReactElement | null {
+  isOffline,
+}: AlertStatsProps): ReactElement | null {
   const { t } = useTranslation();
   const stats: Stat[] = [];
   if (level !== null) {
@@ -21,10 +22,10 @@ export const AlertStats = memo(function AlertStats({
     stats.push({ label: t("alert.strength"), value: level, unit });
   }
   if (sensor && sensor.isOpen !== null) {
-    const isCurrent = gateway?.status === "online" && isSensorReachable(sensor);
+    const isCurrent = !isOffline && gateway?.status === "online" && isSensorReachable(sensor);
     stats.push({
-      label: t(`alert.openings.${getOpeningKind(sensor)}`),
-      value: isCurrent ? translateText(t, getOpenStateText(sensor)) : t("alert.openings.unknown"),
+      label: t("alert.stateNow"),
+      value: isCurrent ? translateText(t, getOpenStateText(sensor)) : t("alert.stateUnknown"),
     });
   }
   if (deliveries.length > 0) {

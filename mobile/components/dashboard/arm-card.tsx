@@ -8,7 +8,8 @@ import { GatewayStatus } from "@/components/dashboard/gateway-status";
 import { HeroCard, IconText, Switch, Text, useAnnouncement } from "@/design-system";
 import { isSilencePending } from "@/domain/alerts";
 import { getRunningDelay, isFuture, toHomeSummary } from "@/domain/protection";
-import { joinTexts } from "@/i18n/keys";
+import { findArmProblems } from "@/domain/sensors";
+import { joinTexts, translateText } from "@/i18n/keys";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 
 type ArmCardProps = {
@@ -35,10 +36,17 @@ export function ArmCard({
   const { gateway, sensors } = dashboard;
   const home = toHomeSummary(dashboard);
   const securitySensorCount = sensors.filter(({ watchOver }) => !watchOver).length;
-  const view = getArmStatusView(home, { securitySensorCount, isLive, timeFormat, nowMs });
+  const openSensorCount = findArmProblems(sensors).filter(({ kind }) => kind === "open").length;
+  const view = getArmStatusView(home, {
+    securitySensorCount,
+    openSensorCount,
+    isLive,
+    timeFormat,
+    nowMs,
+  });
   const delay = isFuture(home.sirenUntil, nowMs) ? null : getRunningDelay(home, nowMs);
   const isArmed = home.armState === "armed";
-  useAnnouncement(t(view.headline?.key ?? view.valueKey));
+  useAnnouncement(translateText(t, view.headline ?? { key: view.valueKey }));
 
   return (
     <HeroCard
@@ -61,7 +69,7 @@ export function ArmCard({
       <View role="status">
         {view.headline && (
           <Text variant="bodyBold" color={view.headline.color}>
-            {t(view.headline.key)}
+            {translateText(t, view.headline)}
           </Text>
         )}
         {view.details.length > 0 && <Text variant="bodyMedium">{joinTexts(t, view.details)}</Text>}

@@ -9,13 +9,15 @@ export type ArmStatusView = {
   valueKey: TextKey;
   tone?: Tone;
   isStriped?: boolean;
-  headline?: { key: TextKey; color?: ContentColor };
+  headline?: TextRef & { color?: ContentColor };
   details: TextRef[];
 };
 
 export type ArmStatusContext = {
   /** The number of sensors that are not in watch-over mode. */
   securitySensorCount: number;
+  /** The number of guarding sensors that are open, where an entry may go undetected. */
+  openSensorCount: number;
   isLive: boolean;
   timeFormat: TimeFormat;
   nowMs: number;
@@ -63,11 +65,18 @@ export function getArmStatusView(home: HomeSummary, context: ArmStatusContext): 
       };
     case "disarmed":
       return { valueKey, details: getStateDetails(home, context) };
-    case "guarding": {
-      const tone = context.isLive ? "green" : undefined;
-      return { valueKey, tone, details: getStateDetails(home, context) };
-    }
+    case "guarding":
+      return { valueKey, ...getGuardingView(context), details: getStateDetails(home, context) };
   }
+}
+
+function getGuardingView({
+  isLive,
+  openSensorCount: count,
+}: ArmStatusContext): Pick<ArmStatusView, "tone" | "headline"> {
+  if (!isLive) return {};
+  if (count === 0) return { tone: "green" };
+  return { tone: "amber", headline: { key: "dashboard.arm.leftOpen", values: { count } } };
 }
 
 function getFailedView({ armState, armError }: HomeSummary): ArmStatusView {

@@ -8,7 +8,7 @@ import type { TimeFormat } from "@/i18n/TimeFormat";
 type GatewayStatusProps = {
   gateway: Gateway;
   /** False for cached data, which cannot say that the gateway is online now. */
-  isLive?: boolean;
+  isLive: boolean;
   timeFormat: TimeFormat;
   nowMs: number;
 };
@@ -20,7 +20,7 @@ const ICONS = {
 
 export function GatewayStatus({
   gateway: { type, status, lastSeenAt },
-  isLive = true,
+  isLive,
   timeFormat,
   nowMs,
 }: GatewayStatusProps): ReactElement | null {

@@ -27,8 +27,8 @@ export function getWatchOverRowView(
     };
   }
   if (inactivityAlertedAt !== null) {
-    const quietMs = nowMs - Date.parse(lastActivityAt ?? sensor.createdAt);
-    const values = { duration: timeFormat.formatDuration(quietMs) };
+    const inactivityMs = nowMs - Date.parse(lastActivityAt ?? sensor.createdAt);
+    const values = { duration: timeFormat.formatDuration(inactivityMs) };
     const title: TextRef = { key: "dashboard.watchOver.quiet", values };
     return { icon: "clock-alert", tone: "red", title };
   }
@@ -41,6 +41,6 @@ export function getWatchOverRowView(
     title: age
       ? { key: "dashboard.watchOver.active", values: { age } }
       : { key: "dashboard.watchOver.noActivityYet" },
-    description: time ? { key: "dashboard.watchOver.alertAt", values: { time } } : undefined,
+    description: time ? { key: "watchOver.status.watching", values: { time } } : undefined,
   };
 }

@@ -7,11 +7,12 @@ type StatusView = { icon: IconName; statusKey: TextKey; tone?: Tone; isStriped?:
 
 export type HomeCardView = StatusView & { gatewayIcon: IconName; gatewayKey: TextKey };
 
-const GATEWAY_ICONS: Record<GatewayStatus | "none", IconName> = {
+const GATEWAY_ICONS: Record<GatewayStatus | "none" | "unknown", IconName> = {
   none: "router-wireless-off",
   pairing: "router-wireless",
   online: "wifi",
   offline: "wifi-off",
+  unknown: "help-circle",
 };
 
 /** Green requires `isLive`: a cached "Armed" may have been disarmed since. */
@@ -20,7 +21,8 @@ export function getHomeCardView(
   protection: Protection,
   isLive: boolean,
 ): HomeCardView {
-  const gatewayStatus = home.gatewayStatus ?? "none";
+  const gatewayStatus =
+    !isLive && home.gatewayStatus === "online" ? "unknown" : (home.gatewayStatus ?? "none");
   return {
     ...getStatusView(protection, home.armState === "armed", isLive),
     gatewayIcon: GATEWAY_ICONS[gatewayStatus],

@@ -1,7 +1,7 @@
 import type { Member } from "@sillwatch/contract";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { getChannelsKey, isReachable } from "@/components/members/member-view";
+import { getChannelsKey, isMemberReachable } from "@/components/members/member-view";
 import { IconButton, ListRow, Text } from "@/design-system";
 import { joinTexts, type TextRef } from "@/i18n/keys";
 
@@ -18,16 +18,16 @@ export const MemberRow = memo(function MemberRow({
   onRemove,
 }: MemberRowProps): ReactElement {
   const { t } = useTranslation();
-  const canBeReached = isReachable(member);
+  const isReachable = isMemberReachable(member);
   const facts: TextRef[] = [{ key: `common.roles.${member.role}` }];
   if (isCurrentUser) facts.push({ key: "members.you" });
   facts.push({ key: getChannelsKey(member.reachableBy) });
 
   return (
     <ListRow
-      striped={!canBeReached}
+      striped={!isReachable}
       icon={member.role === "owner" ? "crown" : "account"}
-      iconTone={canBeReached ? "quiet" : "red"}
+      iconTone={isReachable ? "quiet" : "red"}
       title={member.displayName}
       subline={member.email}
       accessory={
@@ -40,7 +40,7 @@ export const MemberRow = memo(function MemberRow({
         )
       }
     >
-      <Text variant="monoBold" color={canBeReached ? "text" : "red"}>
+      <Text variant="monoBold" color={isReachable ? "text" : "red"}>
         {joinTexts(t, facts)}
       </Text>
     </ListRow>

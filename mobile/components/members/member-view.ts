@@ -1,7 +1,7 @@
 import type { Channel, Member } from "@sillwatch/contract";
 import type { TextKey } from "@/i18n/keys";
 
-export function isReachable({ reachableBy }: Pick<Member, "reachableBy">): boolean {
+export function isMemberReachable({ reachableBy }: Pick<Member, "reachableBy">): boolean {
   return reachableBy.length > 0;
 }
 

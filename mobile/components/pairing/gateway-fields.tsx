@@ -4,8 +4,9 @@ import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { FormCodeField, useBoundField } from "@/components/form/form-fields";
+import { GatewaySteps } from "@/components/pairing/gateway-steps";
 import { SERIAL_PATTERN } from "@/components/sensors/serial-pattern";
-import { Banner, Card, NumberedSteps, SegmentedControl } from "@/design-system";
+import { Banner, Card, SegmentedControl } from "@/design-system";
 
 type GatewayFieldsProps = {
   form: UseFormReturn<RouteInput<"POST /homes/:homeId/gateway">>;
@@ -16,7 +17,6 @@ type GatewayFieldsProps = {
 
 /** On a shorter screen the label would hide the steps, which the user needs during the wait. */
 const MIN_HEIGHT_FOR_BOTH_CARDS = 820;
-const STEPS = ["plugIn", "prepare", "connect"] as const;
 
 export function GatewayFields({
   form,
@@ -64,9 +64,7 @@ export function GatewayFields({
           />
         </Card>
       )}
-      <Card accent="teal" title={t(`devices.gateway.${type}.title`)}>
-        <NumberedSteps steps={STEPS.map((step) => t(`devices.gateway.${type}.${step}`))} />
-      </Card>
+      <GatewaySteps type={type} />
     </>
   );
 }

@@ -20,6 +20,7 @@ export type SensorRowContext = {
 const OPENING_ICONS = {
   door: { open: "door-open", closed: "door" },
   window: { open: "window-open-variant", closed: "window-closed-variant" },
+  unknown: { open: "access-point", closed: "access-point" },
 } as const;
 
 export function getSensorRowView(
@@ -34,8 +35,8 @@ export function getSensorRowView(
     return { icon, subline, sublineColor: "amber" };
   }
   if (sensor.status === "lost") {
-    const silenceMs = nowMs - Date.parse(sensor.lastReportAt ?? sensor.createdAt);
-    const values = { duration: context.timeFormat.formatDuration(silenceMs) };
+    const reportAgeMs = nowMs - Date.parse(sensor.lastReportAt ?? sensor.createdAt);
+    const values = { duration: context.timeFormat.formatDuration(reportAgeMs) };
     const subline: TextRef[] = [status, { key: "devices.sensor.noReport", values }];
     return { icon, subline, sublineColor: "red" };
   }

@@ -1,7 +1,7 @@
 import type { Dashboard, IsoDateTime, Sensor } from "@sillwatch/contract";
 import type { Tone } from "@/design-system";
 import { isFuture } from "@/domain/protection";
-import { isSensorReachable } from "@/domain/sensors";
+import { isActivityUnknown } from "@/domain/sensors";
 import type { TextRef } from "@/i18n/keys";
 
 export type ActivityHeroView = {
@@ -52,8 +52,4 @@ export function getActivityHeroView(
     tone: isUnreachable ? undefined : "sand",
     status: time ? { key: "watchOver.status.watching", values: { time } } : undefined,
   };
-}
-
-export function isActivityUnknown(sensor: Sensor, gateway: Dashboard["gateway"]): boolean {
-  return gateway?.status !== "online" || !isSensorReachable(sensor);
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { WeatherData, WeatherProblemView } from "@/components/dashboard/weather-row-view";
+import type { WeatherData, WeatherProblemView } from "@/components/weather/weather-problem-view";
 import { Button, EmptyState, Text } from "@/design-system";
 import { translateText } from "@/i18n/keys";
 

@@ -1,9 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import { Modal, StyleSheet, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton, Text } from "@/design-system/atoms";
 import { KeyboardAvoidingView } from "@/design-system/keyboard";
 import { layout } from "@/design-system/layout";
+import { SheetHostContext } from "@/design-system/molecules/sheet-host";
 import { useReducedMotion } from "@/design-system/motion";
 import { BackgroundContext, useThemedStyles } from "@/design-system/theme";
 import { type Palette, RADII, SIZES, SPACING } from "@/design-system/tokens";
@@ -28,8 +29,9 @@ export function SheetModal({
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const animationType = useReducedMotion() ? "none" : "fade";
+  const { isFocused, banner } = useContext(SheetHostContext);
   // Unmounting discards the content's state, so a sheet always opens fresh.
-  if (!visible) return null;
+  if (!visible || !isFocused) return null;
 
   return (
     <Modal
@@ -51,6 +53,7 @@ export function SheetModal({
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.hero }]}
       >
+        <View style={[layout.column, styles.banner]}>{banner}</View>
         <View
           onAccessibilityEscape={onClose}
           style={[styles.panel, { paddingBottom: insets.bottom }]}
@@ -72,7 +75,7 @@ export function SheetModal({
 
 function createStyles(
   palette: Palette,
-): Record<"scrim" | "container" | "panel" | "header", ViewStyle> {
+): Record<"scrim" | "container" | "banner" | "panel" | "header", ViewStyle> {
   return StyleSheet.create({
     scrim: { backgroundColor: palette.scrim },
     container: {
@@ -81,6 +84,7 @@ function createStyles(
       justifyContent: "flex-end",
       pointerEvents: "box-none",
     },
+    banner: { gap: SPACING.gap, paddingBottom: SPACING.gap, pointerEvents: "box-none" },
     panel: {
       flexShrink: 1,
       width: "100%",

@@ -16,7 +16,7 @@ export function patchAlert(alert: Alert, { name, payload }: RealtimeMessage): Al
   }
 }
 
-function applyGateway(alert: Alert, gateway: Gateway): Alert {
+export function applyGateway(alert: Alert, gateway: Gateway): Alert {
   const sirenActive =
     gateway.sirenActive &&
     [alert, ...alert.incidentEvents].some(({ id }) => id === gateway.sirenAlertId);

@@ -13,7 +13,7 @@ export const account = {
     heading: "Choose a new password",
     message: "Saving it signs you out on your other devices, so sign in there again to get alerts.",
     clearedMessage:
-      "This address had not been confirmed before, so we ended its old password to keep your account safe. Set a new one, or keep signing in by mail.",
+      "This address had not been confirmed before, so we ended its old password to keep your account safe. Set a new one, or keep signing in by e-mail.",
     submit: "Save password",
     skip: "Not now",
     saved: "Password saved",
@@ -24,7 +24,7 @@ export const account = {
     system: "System",
     en: "English",
     ja: "日本語",
-    hint: "Also the language of your pushes and mail.",
+    hint: "Also the language of your pushes and e-mail.",
   },
   access: "Access",
   signOut: {

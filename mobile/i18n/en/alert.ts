@@ -31,7 +31,8 @@ export const alert = {
   },
   strength: "Strength",
   outOf: " of {{count}}",
-  openings: { door: "Door now", window: "Window now", unknown: "Unknown" },
+  stateNow: "Right now",
+  stateUnknown: "Unknown",
   notified: "Notified",
   incident: "In this alarm",
   deliveries: {

@@ -9,7 +9,6 @@ export const common = {
   rename: "Rename",
   retry: "Retry",
   save: "Save",
-  saved: "Saved",
   showPassword: "Show password",
   hidePassword: "Hide password",
   roles: { owner: "Owner", member: "Member" },

@@ -10,6 +10,8 @@ export const dashboard = {
     lastKnown: "Last known state",
     guarding_one: "{{guardingCount}} of {{count}} sensor guarding",
     guarding_other: "{{guardingCount}} of {{count}} sensors guarding",
+    leftOpen_one: "{{count}} door or window is open",
+    leftOpen_other: "{{count}} doors or windows are open",
     notGuarding: "No alarm will sound",
     waiting: {
       armed: "Arming — waiting for the gateway",
@@ -69,7 +71,7 @@ export const dashboard = {
     mailOnly: "While the app is closed, alerts reach you only by e-mail.",
     unsupportedDetail: "While this page is closed, rely on e-mail or the phone app.",
     unverified: "Confirm your e-mail address",
-    unverifiedDetail: "Alerts are not mailed to you until you do.",
+    unverifiedDetail: "Alerts are not e-mailed to you until you do.",
   },
   sensors: {
     title: "Sensors",
@@ -83,7 +85,6 @@ export const dashboard = {
     active: "Activity {{age}}",
     noActivityYet: "No activity yet",
     quiet: "No activity for {{duration}}",
-    alertAt: "Alert at {{time}} if nothing moves",
     unreachable: "The equipment is unreachable",
     paused: "Watch-over paused",
     pausedThrough: "No inactivity alerts through {{date}}",

@@ -26,6 +26,9 @@ export const devices = {
     waiting: "Looking for the gateway…",
     notFound: "Gateway not found — check power and Wi-Fi",
     connected: "Gateway connected",
+    reconnect: "How to reconnect",
+    reconnectAdvice:
+      "After a power cut the gateway reconnects by itself. After a move or a change of network, follow these steps. Sensors, settings and history are kept.",
   },
   pairing: {
     add: "Add sensor",
@@ -57,7 +60,7 @@ export const devices = {
     rssi: "{{rssi}} dBm",
     lastEvent: "Last event",
     events: { vibration: "Vibration", impact: "Impact", open: "Opened", close: "Closed" },
-    lastActivity: "Activity",
+    lastActivity: "Last activity",
     lastReport: "Last report {{time}}",
     none: "None",
     asOf: "as of {{time}}",
@@ -90,7 +93,7 @@ export const devices = {
     level: "Level {{level}}",
     pending: "pending",
     failed: "not applied",
-    scale: "1 (low) ignores the most. 5 (high) feels the most.",
+    scale: "1 (low) reports only strong vibration. 5 (high) reports the slightest.",
     pendingLevel: "The sensor stays at {{applied}} until the gateway confirms {{requested}}.",
     pendingSettings: "The gateway has yet to confirm the settings.",
     commandError: "The gateway did not apply the settings",

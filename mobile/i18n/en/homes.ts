@@ -1,6 +1,5 @@
 export const homes = {
   title: "Your homes",
-  account: "Account",
   create: "Create home",
   enterInvite: "Enter invite code",
   emptyTitle: "Add a home or accept an invitation",
@@ -22,6 +21,7 @@ export const homes = {
     pairing: "Gateway pairing",
     online: "Gateway online",
     offline: "Gateway offline",
+    unknown: "Status not confirmed",
   },
   form: {
     name: "Name",

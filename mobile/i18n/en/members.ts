@@ -10,7 +10,7 @@ export const members = {
     advice:
       "To be reached, a person needs push allowed or a confirmed address, with alarms switched on.",
   },
-  channels: { push: "Push", mail: "Mail", both: "Push and mail", none: "Can't be reached" },
+  channels: { push: "Push", mail: "E-mail", both: "Push and e-mail", none: "Can't be reached" },
   unreachableSelf: "Alarms won't reach you",
   unreachableSelfAdvice: "See why in Notifications.",
   remove: {
@@ -29,7 +29,7 @@ export const members = {
   invite: {
     action: "Invite by e-mail",
     message:
-      "We mail them a code that works once, for {{count}} days. Members can arm, disarm, get alerts and read history. They can't change devices.",
+      "We e-mail them a code that works once, for {{count}} days. Members can arm, disarm, get alerts and read history. They can't change devices.",
     submit: "Send invitation",
     sent: "Invitation sent",
     pending: "Pending invitations",

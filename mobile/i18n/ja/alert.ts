@@ -31,7 +31,8 @@ export const alert: Translation<"alert"> = {
   },
   strength: "強さ",
   outOf: " / {{count}}",
-  openings: { door: "現在のドア", window: "現在の窓", unknown: "不明" },
+  stateNow: "現在の状態",
+  stateUnknown: "不明",
   notified: "通知済み",
   incident: "この警報での検知",
   deliveries: {

@@ -32,6 +32,11 @@ export const auth: Translation<"auth"> = {
     linkMessage: "ご自身のアドレスであることを確かめて、サインインしてください。",
     setPassword: "続けてパスワードを設定",
     changeAddress: "別のアドレスを使う",
+    signedInHeading: "サインイン済みです",
+    sameAccount: "この端末ではリンクは不要です。ほかの端末ではそのまま使えます。",
+    otherAccount:
+      "このリンクは {{email}} 用です。使うには、サインアウトしてからもう一度開いてください。",
+    staySignedIn: "このまま続ける",
   },
   code: {
     label: "コード",

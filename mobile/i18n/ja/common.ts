@@ -11,7 +11,6 @@ export const common: Translation<"common"> = {
   rename: "名前を変更",
   retry: "再試行",
   save: "保存",
-  saved: "保存しました",
   showPassword: "パスワードを表示",
   hidePassword: "パスワードを隠す",
   roles: { owner: "オーナー", member: "メンバー" },

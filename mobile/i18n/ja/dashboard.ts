@@ -11,6 +11,7 @@ export const dashboard: Translation<"dashboard"> = {
     since: "{{time}}から",
     lastKnown: "最後に確認できた状態です",
     guarding_other: "{{count}}台中{{guardingCount}}台が警戒中",
+    leftOpen_other: "窓やドアが{{count}}か所開いています",
     notGuarding: "警報は鳴りません",
     waiting: {
       armed: "ゲートウェイに警戒を指示中です",
@@ -22,7 +23,7 @@ export const dashboard: Translation<"dashboard"> = {
       disarmed:
         "まだサイレンが鳴るおそれがあります。ゲートウェイの電源と通信状況を確認してください。",
     },
-    gatewayError: "ゲートウェイの応答: {{error}}",
+    gatewayError: "ゲートウェイの応答：{{error}}",
     unguarded: "警戒できるセンサーがありません",
     unguardedAdvice: "応答なし・未接続・見守り中のセンサーでは警報は鳴りません。",
     offlineAdvice: {
@@ -63,7 +64,7 @@ export const dashboard: Translation<"dashboard"> = {
     failed: "アラートが届かないおそれがあります",
     failedDetail: "この端末を通知先として登録できませんでした。",
     noSender: "このサーバーはプッシュ通知に未対応です",
-    unsupported: "ブラウザーにはプッシュ通知が届きません",
+    unsupported: "ブラウザにはプッシュ通知が届きません",
     mailOnly: "アプリを閉じている間、アラートはメールでのみ届きます。",
     unsupportedDetail:
       "このページを閉じている間は、メールかスマートフォンのアプリをご利用ください。",
@@ -82,7 +83,6 @@ export const dashboard: Translation<"dashboard"> = {
     active: "最後の動き {{age}}",
     noActivityYet: "まだ動きがありません",
     quiet: "{{duration}}以上動きがありません",
-    alertAt: "動きがなければ{{time}}に通知",
     unreachable: "機器と通信できません",
     paused: "見守りを一時停止中",
     pausedThrough: "{{date}}まで見守りの通知は届きません",

@@ -28,6 +28,9 @@ export const devices: Translation<"devices"> = {
     waiting: "ゲートウェイを探しています…",
     notFound: "ゲートウェイが見つかりません — 電源とWi-Fiを確認してください",
     connected: "ゲートウェイを接続しました",
+    reconnect: "再接続の方法",
+    reconnectAdvice:
+      "停電のあとは自動で再接続します。引っ越しや回線の変更のあとは、次の手順で接続してください。センサー、設定、履歴はそのまま残ります。",
   },
   pairing: {
     add: "センサーを追加",
@@ -48,7 +51,7 @@ export const devices: Translation<"devices"> = {
   sensor: {
     title: "センサー",
     name: "名前",
-    nameHint: "アラートに表示されます（例: 台所の窓）。",
+    nameHint: "アラートに表示されます（例：台所の窓）。",
     location: "場所（任意）",
     edit: "名前と場所を編集",
     battery: "電池残量",

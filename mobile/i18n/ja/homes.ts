@@ -2,7 +2,6 @@ import type { Translation } from "@/i18n/keys";
 
 export const homes: Translation<"homes"> = {
   title: "ホーム一覧",
-  account: "アカウント",
   create: "ホームを作成",
   enterInvite: "招待コードを入力",
   emptyTitle: "ホームを追加するか、招待を受けましょう",
@@ -24,6 +23,7 @@ export const homes: Translation<"homes"> = {
     pairing: "ゲートウェイを接続中",
     online: "ゲートウェイ オンライン",
     offline: "ゲートウェイ オフライン",
+    unknown: "最新の状態は未確認",
   },
   form: {
     name: "名前",

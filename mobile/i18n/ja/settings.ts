@@ -23,7 +23,6 @@ export const settings: Translation<"settings"> = {
   rename: "ホームの名前を変更",
   homeName: "ホームの名前",
   location: "場所とタイムゾーン",
-  walkTest: "動作テスト",
   walkTestHint: "センサーの反応を確認",
   entryRecords: "入退室記録",
   entryRecordsHint: "日ごとの解除と警戒",

@@ -22,7 +22,7 @@ export const watchOver: Translation<"watchOver"> = {
     unreachable: "機器と通信できないため、その後の動きは不明です",
   },
   stats: {
-    today: "今日の起床",
+    today: "今日の最初",
     usual: "いつもは",
     longestGap: "最長の間隔",
     notYet: "まだ",

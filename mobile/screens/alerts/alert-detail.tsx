@@ -13,12 +13,17 @@ import { useTimeFormat } from "@/screens/hooks/use-time";
 import { useAppSelector } from "@/store/hooks";
 import { selectUserId } from "@/store/slices/session-slice";
 
-type AlertDetailProps = { alert: Alert; sirenState: SirenState; nowMs: number };
+type AlertDetailProps = { alert: Alert; sirenState: SirenState; isOffline: boolean; nowMs: number };
 
 /** Realtime messages grow an incident without limit; History holds the rest. */
 const MAX_INCIDENT_ROW_COUNT = 20;
 
-export function AlertDetail({ alert, sirenState, nowMs }: AlertDetailProps): ReactElement {
+export function AlertDetail({
+  alert,
+  sirenState,
+  isOffline,
+  nowMs,
+}: AlertDetailProps): ReactElement {
   const { t } = useTranslation();
   const viewer = {
     userId: useAppSelector(selectUserId),
@@ -29,7 +34,7 @@ export function AlertDetail({ alert, sirenState, nowMs }: AlertDetailProps): Rea
     <>
       <AlertHero alert={alert} sirenState={sirenState} nowMs={nowMs} {...viewer} />
       <AlertNotes alert={alert} nowMs={nowMs} {...viewer} />
-      <AlertStats alert={alert} />
+      <AlertStats alert={alert} isOffline={isOffline} />
       <AlertLink alert={alert} />
       {incidentEvents.length > 1 && (
         <>

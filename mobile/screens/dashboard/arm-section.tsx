@@ -3,6 +3,7 @@ import { type ReactElement, useState } from "react";
 import { ArmAnywaySheet } from "@/components/dashboard/arm-anyway-sheet";
 import { ArmCard } from "@/components/dashboard/arm-card";
 import { ArmFailureBanner } from "@/components/dashboard/arm-failure-banner";
+import { ReconnectButton } from "@/components/pairing/reconnect-button";
 import { usePorts } from "@/composition/PortsProvider";
 import { toHomeSummary } from "@/domain/protection";
 import { findArmProblems } from "@/domain/sensors";
@@ -45,6 +46,9 @@ export function ArmSection({ dashboard, isLive }: ArmSectionProps): ReactElement
         onToggle={handleToggle}
       >
         <ArmAction home={toHomeSummary(dashboard)} arming={arming} nowMs={nowMs} />
+        {dashboard.gateway?.status === "offline" && (
+          <ReconnectButton type={dashboard.gateway.type} />
+        )}
       </ArmCard>
       {arming.failedRequest && <ArmFailureBanner request={arming.failedRequest} isLive={isLive} />}
       <ArmAnywaySheet

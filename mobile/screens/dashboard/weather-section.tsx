@@ -2,7 +2,7 @@ import { MINUTE_MS } from "@sillwatch/contract";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { WeatherRow } from "@/components/dashboard/weather-row";
-import { getWeatherProblemView, type WeatherData } from "@/components/dashboard/weather-row-view";
+import { getWeatherProblemView, type WeatherData } from "@/components/weather/weather-problem-view";
 import { SectionLabel, SettingRow } from "@/design-system";
 import { translateText } from "@/i18n/keys";
 import { useServerNow, useTimeFormat } from "@/screens/hooks/use-time";

@@ -21,7 +21,6 @@ export type Write<Args, Result> = {
   isPending: boolean;
   /** The sentence for the last run, unless it was accepted. */
   errorMessage: string | undefined;
-  clearError(): void;
 };
 
 /** Wraps a mutation hook's result, so that a write that fails always says how. */
@@ -32,10 +31,9 @@ export function useWrite<Args, Result>(
   const { t } = useTranslation();
   const { toast, haptics } = usePorts();
   const [errorMessage, setErrorMessage] = useState<string>();
-  const clearError = (): void => setErrorMessage(undefined);
 
   async function run(args: Args): Promise<CallOutcome<Result>> {
-    clearError();
+    setErrorMessage(undefined);
     const outcome = await awaitOutcome(trigger(args));
     if (outcome.kind === "accepted") return outcome;
     const message = translateText(t, getFailureText(outcome));
@@ -45,7 +43,7 @@ export function useWrite<Args, Result>(
     return outcome;
   }
 
-  return { run, isPending: isLoading, errorMessage, clearError };
+  return { run, isPending: isLoading, errorMessage };
 }
 
 export async function awaitOutcome<Result>(

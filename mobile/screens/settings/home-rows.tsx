@@ -36,7 +36,7 @@ export function HomeRows({ home }: { home: HomeWithRole }): ReactElement {
       <SettingRow
         icon="walk"
         iconTone="quiet"
-        title={t("settings.walkTest")}
+        title={t("devices.walkTest.title")}
         description={t("settings.walkTestHint")}
         onPress={() => navigation.navigate("WalkTest", params)}
       />

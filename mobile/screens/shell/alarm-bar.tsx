@@ -32,7 +32,7 @@ function ActiveBars({ homes }: { homes: HomeSummary[] }): ReactElement {
   const delayHome = homes.find((home) => getProtection(home, nowMs) === "entryDelay");
 
   function openAlert({ id: homeId, sirenAlertId: alertId }: HomeSummary): void {
-    if (alertId) navigation.navigate("AlertDetail", { alertId, homeId });
+    if (alertId) navigation.push("AlertDetail", { alertId, homeId });
   }
 
   return (

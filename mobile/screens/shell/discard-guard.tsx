@@ -1,4 +1,9 @@
-import { type NavigationAction, usePreventRemove, useRoute } from "@react-navigation/native";
+import {
+  type NavigationAction,
+  StackActions,
+  usePreventRemove,
+  useRoute,
+} from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { DiscardSheet } from "@/components/form/discard-sheet";
 import { getRouteHomeId } from "@/screens/navigation/params";
@@ -9,15 +14,18 @@ import { selectRemovedHomeIds } from "@/store/slices/removed-homes-slice";
 /** Asks before the back button, the back gesture or a link closes a form with typed text. */
 export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement {
   const navigation = useAppNavigation();
-  const homeId = getRouteHomeId(useRoute());
+  const route = useRoute();
+  const homeId = getRouteHomeId(route);
   const isHomeRemoved = useAppSelector(selectRemovedHomeIds).some((id) => id === homeId);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges && !isHomeRemoved, ({ data }) =>
-    setBlockedAction(data.action),
-  );
+  usePreventRemove(hasUnsavedChanges && !isHomeRemoved, ({ data }) => {
+    // An alert on top of the form can close both, and the sheet shows only on the focused screen.
+    if (!navigation.isFocused()) navigation.dispatch(StackActions.popTo(route.name, route.params));
+    setBlockedAction(data.action);
+  });
 
-  function discard(): void {
+  function discardChanges(): void {
     setBlockedAction(null);
     if (blockedAction) navigation.dispatch(blockedAction);
   }
@@ -25,7 +33,7 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
   return (
     <DiscardSheet
       visible={blockedAction !== null}
-      onDiscard={discard}
+      onDiscard={discardChanges}
       onClose={() => setBlockedAction(null)}
     />
   );

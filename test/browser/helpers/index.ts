@@ -1,3 +1,4 @@
+export * from "./alarms";
 export * from "./clocks";
 export * from "./csv";
 export * from "./deliveries";

@@ -1,12 +1,12 @@
 import type { Member } from "@sillwatch/contract";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { isReachable } from "@/components/members/member-view";
+import { isMemberReachable } from "@/components/members/member-view";
 import { HeroCard, IconText } from "@/design-system";
 
-export function ReachCard({ members }: { members: Member[] }): ReactElement {
+export function ReachabilityCard({ members }: { members: Member[] }): ReactElement {
   const { t } = useTranslation();
-  const reachableCount = members.filter(isReachable).length;
+  const reachableCount = members.filter(isMemberReachable).length;
   const unreachableCount = members.length - reachableCount;
   const isComplete = unreachableCount === 0;
 
