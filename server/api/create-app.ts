@@ -41,6 +41,8 @@ export function createApp(options: AppOptions): FastifyInstance {
     loggerInstance: context.log as FastifyBaseLogger,
     // Mailed links carry codes in their query strings.
     logController: new LogController({ disableRequestLogging: true }),
+    // Requests are not logged, so none needs a logger of its own.
+    childLoggerFactory: (logger) => logger,
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: sendRefusal,
     // A request that reaches an open connection during shutdown is still served.

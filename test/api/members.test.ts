@@ -44,6 +44,7 @@ describe("removing a member", () => {
     const member = await home.addMember({ isEmailVerified: true });
     const memberSocket = await connectSocket(server, member, homeId);
     const ownerSocket = await connectSocket(server, owner, homeId);
+    await server.waitForJobs();
     const mailCount = server.mailbox.getMessagesTo(member.email).length;
 
     await owner.call(REMOVE, { homeId, userId: member.id });

@@ -33,6 +33,8 @@ export class Batcher<Item, Result> {
 
   async #drainQueue(): Promise<void> {
     this.#isRunning = true;
+    // Items that are submitted in the same tick share the first batch.
+    await Promise.resolve();
     while (this.#queue.length > 0) await this.#runBatch(this.#takeBatch());
     this.#isRunning = false;
   }

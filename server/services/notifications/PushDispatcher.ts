@@ -1,7 +1,12 @@
-import { type DeliveryStatus, SECOND_MS } from "@sillwatch/contract";
+import {
+  type DeliveryStatus,
+  type Language,
+  type PushPayload,
+  SECOND_MS,
+} from "@sillwatch/contract";
 import { LRUCache } from "lru-cache";
-import pTimeout from "p-timeout";
 import type { Delivery } from "../../domain/notifications/delivery";
+import type { QueuedNotice } from "../../domain/notifications/notice";
 import type { ServiceContext } from "../context";
 import type { DeliveryMetrics } from "./delivery-metrics";
 import { buildPushPayload } from "./notice-content";
@@ -16,12 +21,16 @@ const WORKER_WAIT_MS = SECOND_MS;
 /** Applies once half of the workers are waiting, so that hanging sends never occupy them all. */
 const BUSY_WORKER_WAIT_MS = 10;
 
-const REMEMBERED_SEND_COUNT = 20_000;
+const REMEMBERED_EVENT_COUNT = 10_000;
 
 /** Calls the push sender, which may throw, hang or succeed after its timeout. */
 export class PushDispatcher {
   /** Keeps a late success, or a job that runs again after a database fault, from sending twice. */
-  readonly #acceptedSends = new LRUCache<string, true>({ max: REMEMBERED_SEND_COUNT });
+  readonly #pushedUserIdsByEventId = new LRUCache<string, string[]>({
+    max: REMEMBERED_EVENT_COUNT,
+    memoMethod: () => [],
+  });
+  readonly #payloadsByNotice = new WeakMap<QueuedNotice, { [Key in Language]?: PushPayload }>();
   #waitingWorkerCount = 0;
 
   constructor(
@@ -53,18 +62,15 @@ export class PushDispatcher {
   }
 
   async #sendPush({ notice, recipient }: Delivery, queuedAt: number): Promise<DeliveryStatus> {
-    const { adapters, clock, log } = this.context;
+    const { adapters, log } = this.context;
     if (!adapters.push) return "unavailable";
 
     const acceptedStatus = recipient.hasPushToken ? "sent" : "unregistered";
-    const sendKey = `${notice.event.id}:${recipient.userId}`;
-    if (this.#acceptedSends.has(sendKey)) return acceptedStatus;
+    const pushedUserIds = this.#pushedUserIdsByEventId.memo(notice.event.id);
+    if (pushedUserIds.includes(recipient.userId)) return acceptedStatus;
 
     try {
-      await adapters.push.send(
-        [recipient.userId],
-        buildPushPayload(notice, recipient.language, clock.now()),
-      );
+      await adapters.push.send([recipient.userId], this.#getPayload(notice, recipient.language));
     } catch (error) {
       this.metrics.sendCount.inc({ channel: "push", outcome: "failed" });
       // The error's message is left out, because it can quote a device token.
@@ -72,12 +78,20 @@ export class PushDispatcher {
       log.warn({ eventId: notice.event.id, errorType }, "The push sender failed");
       return "failed";
     }
-    this.#acceptedSends.set(sendKey, true);
+    pushedUserIds.push(recipient.userId);
     this.metrics.sendCount.inc({ channel: "push", outcome: "sent" });
     if (notice.event.incidentId !== null) {
       this.metrics.alarmToPushSeconds.observe(Math.max(0, Date.now() - queuedAt) / SECOND_MS);
     }
     return acceptedStatus;
+  }
+
+  /** Builds the texts once for each language. Returns a copy, which the push sender may change. */
+  #getPayload(notice: QueuedNotice, language: Language): PushPayload {
+    const payloads = this.#payloadsByNotice.get(notice) ?? {};
+    this.#payloadsByNotice.set(notice, payloads);
+    payloads[language] ??= buildPushPayload(notice, language, this.context.clock.now());
+    return { ...payloads[language] };
   }
 }
 
@@ -87,8 +101,8 @@ function isPending({ status }: Delivery): boolean {
 
 /** Returns whether `promise` resolved within `timeoutMs`. */
 function settleWithin(promise: Promise<unknown>, timeoutMs: number): Promise<boolean> {
-  return pTimeout(
-    promise.then(() => true),
-    { milliseconds: timeoutMs, fallback: () => false },
-  );
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, timeoutMs, false);
+    promise.then(() => resolve(true), reject).finally(() => clearTimeout(timer));
+  });
 }
