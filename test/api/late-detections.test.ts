@@ -129,6 +129,17 @@ describe("a wrong gateway clock", () => {
     ]);
   });
 
+  it("still alarms when a stale offset dates the impact before the pairing", async () => {
+    const fixture = await setUpHomeArmedForAnHour();
+    await fixture.rawGateway.postEvents({ type: "heartbeat", ts: "2036-02-07T06:28:16Z" });
+
+    await postDetection(fixture, "impact", -4_000);
+
+    expect(await fixture.home.getEvents("impact")).toMatchObject([
+      { alarm: true, occurredAt: getIsoTime(fixture) },
+    ]);
+  });
+
   it("is not corrected again once the gateway has set it right", async () => {
     const fixture = await setUpHomeArmedForAnHour();
     await fixture.rawGateway.postEvents({

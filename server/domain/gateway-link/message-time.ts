@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@sillwatch/contract";
 import type { GatewayRecord } from "../home/state";
 import type { EpochMs } from "../time";
-import type { ParsedMessage } from "./parse-message";
+import type { Heartbeat, ParsedMessage } from "./parse-message";
 
 const LIVE_TOLERANCE_MS = 3 * SECOND_MS;
 
@@ -10,6 +10,10 @@ type GatewayClock = Pick<GatewayRecord, "clockOffsetMs" | "pairedAt">;
 /** `occurredAt` is in server time; `clockOffsetMs` is the gateway's offset after `message`. */
 export type TimedMessage = { message: ParsedMessage; occurredAt: EpochMs; clockOffsetMs: number };
 
+export function getClockOffsetMs({ receivedAt, sentAt }: Heartbeat): number | null {
+  return sentAt === null ? null : receivedAt - sentAt;
+}
+
 /** Gives each message its server time. A heartbeat corrects the messages that follow it. */
 export function resolveMessageTimes(
   { clockOffsetMs: initialOffsetMs, pairedAt }: GatewayClock,
@@ -17,9 +21,7 @@ export function resolveMessageTimes(
 ): TimedMessage[] {
   let clockOffsetMs = initialOffsetMs;
   return messages.map((message) => {
-    if (message.type === "heartbeat" && message.sentAt !== null) {
-      clockOffsetMs = message.receivedAt - message.sentAt;
-    }
+    if (message.type === "heartbeat") clockOffsetMs = getClockOffsetMs(message) ?? clockOffsetMs;
     const occurredAt = resolveOccurredAt({ clockOffsetMs, pairedAt }, message);
     return { message, occurredAt, clockOffsetMs };
   });
@@ -29,6 +31,7 @@ export function resolveMessageTimes(
 function resolveOccurredAt(clock: GatewayClock, { sentAt, receivedAt }: ParsedMessage): EpochMs {
   if (sentAt === null || sentAt < clock.pairedAt) return receivedAt;
   const correctedAt = sentAt + clock.clockOffsetMs;
+  if (correctedAt < clock.pairedAt) return receivedAt;
   const isLive =
     Math.abs(receivedAt - sentAt) <= LIVE_TOLERANCE_MS ||
     correctedAt >= receivedAt - LIVE_TOLERANCE_MS;
