@@ -37,5 +37,6 @@ export type ServerToClientEvents = {
 };
 
 export type ClientToServerEvents = {
-  "home:join": (homeId: string, acknowledge: (result: { ok: boolean }) => void) => void;
+  /** An array counts as one call, and joins all of its homes or none. */
+  "home:join": (homeIds: string | string[], acknowledge: (result: { ok: boolean }) => void) => void;
 };

@@ -1,8 +1,9 @@
 import type { Server as HttpServer } from "node:http";
 import type { ClientToServerEvents, ServerToClientEvents } from "@sillwatch/contract";
 import { Server, type Socket } from "socket.io";
-import type { Broadcast } from "../domain/broadcast";
+import { type Broadcast, createHomeBroadcast } from "../domain/broadcast";
 import { RefusalError } from "../domain/RefusalError";
+import { toGateway } from "../domain/views/home-view";
 import type { BroadcastSubscriber } from "../infrastructure/postgres/broadcast-channel";
 import { readSessionHomeIds } from "../infrastructure/postgres/queries/access";
 import type { SessionUser } from "../services/access";
@@ -44,11 +45,15 @@ export class RealtimeServer implements BroadcastSubscriber {
     });
     this.#io.on("connection", (socket) => {
       socket.join([getUserRoom(socket.data.userId), getSessionRoom(socket.data.sessionId)]);
-      socket.on("home:join", async (homeId: unknown, acknowledge: unknown) => {
-        const ok = await this.#joinHome(socket, homeId).catch(() => false);
+      socket.on("home:join", async (homeIds: unknown, acknowledge: unknown) => {
+        const ok = await this.#joinHomes(socket, [homeIds].flat()).catch(() => false);
         if (typeof acknowledge === "function") acknowledge({ ok });
       });
     });
+  }
+
+  isHomeJoined(homeId: string): boolean {
+    return this.#io.sockets.adapter.rooms.has(getHomeRoom(homeId));
   }
 
   handleBroadcast(broadcast: Broadcast): void {
@@ -57,6 +62,11 @@ export class RealtimeServer implements BroadcastSubscriber {
         // The compiler cannot correlate `name` with `payload` across the union.
         (socket as Socket).emit(broadcast.name, broadcast.payload);
       }
+    } else if (broadcast.kind === "heartbeatRecorded") {
+      const payload = toGateway(broadcast, broadcast, this.context.clock.now());
+      this.handleBroadcast(
+        createHomeBroadcast(payload.homeId, { name: "gateway:status", payload }),
+      );
     } else if (broadcast.kind === "memberAdded") {
       this.#io.to(getUserRoom(broadcast.userId)).emit("home:added", { homeId: broadcast.homeId });
     } else if (broadcast.kind === "memberRemoved") {
@@ -100,16 +110,17 @@ export class RealtimeServer implements BroadcastSubscriber {
     socket.data = { ...user, revocationCount: 0 };
   }
 
-  async #joinHome(socket: AppSocket, homeId: unknown): Promise<boolean> {
+  async #joinHomes(socket: AppSocket, homeIds: unknown[]): Promise<boolean> {
     const { userId, sessionId, revocationCount } = socket.data;
     this.authenticator.countUserCall(userId);
-    if (typeof homeId !== "string") return false;
+    if (homeIds.length === 0 || !homeIds.every((id) => typeof id === "string")) return false;
 
     const homeIdsBySession = await readSessionHomeIds(this.context.database, [sessionId]);
-    if (socket.data.revocationCount !== revocationCount) return this.#joinHome(socket, homeId);
-    if (!homeIdsBySession.get(sessionId)?.includes(homeId)) return false;
+    if (socket.data.revocationCount !== revocationCount) return this.#joinHomes(socket, homeIds);
+    const allowedHomeIds = new Set(homeIdsBySession.get(sessionId));
+    if (!homeIds.every((id) => allowedHomeIds.has(id))) return false;
 
-    socket.join(getHomeRoom(homeId));
+    socket.join(homeIds.map(getHomeRoom));
     return true;
   }
 

@@ -2,15 +2,15 @@ import { Authenticator } from "../api/Authenticator";
 import { createApp } from "../api/create-app";
 import { RealtimeServer } from "../api/RealtimeServer";
 import { BroadcastListener } from "../infrastructure/postgres/broadcast-channel";
-import { createRequestPool } from "../infrastructure/postgres/pool";
+import { createLookupPool } from "../infrastructure/postgres/pool";
 import type { ServiceContext } from "../services/context";
 import { CommandPoller } from "../services/gateway-link/CommandPoller";
 import { MessageReceiver } from "../services/gateway-link/MessageReceiver";
 import type { CleanupStack } from "./CleanupStack";
 import type { Settings } from "./settings";
 
-/** One connection for each of the gateway link's three batchers, which app calls cannot use up. */
-const GATEWAY_POOL_SIZE = 3;
+/** One connection for each of the gateway link's four batchers, which app calls cannot use up. */
+const GATEWAY_POOL_SIZE = 4;
 
 /** Starts the HTTP server with the gateway link, Socket.IO and the broadcasts that feed them. */
 export async function startApi(
@@ -21,7 +21,7 @@ export async function startApi(
   const { clock, log, metrics } = context;
   const { databaseUrl, host, port, trustProxy, metricsToken, webAppDirectory } = settings;
 
-  const gatewayPool = createRequestPool(databaseUrl, GATEWAY_POOL_SIZE);
+  const gatewayPool = createLookupPool(databaseUrl, GATEWAY_POOL_SIZE);
   cleanups.add(() => gatewayPool.end());
   const poller = new CommandPoller(gatewayPool, clock);
   const gatewayLink = { receiver: new MessageReceiver(gatewayPool, clock), poller };

@@ -4,7 +4,7 @@ import type { AdapterFactory } from "../domain/ports/Adapters";
 import type { Clock } from "../domain/ports/Clock";
 import { createLogger } from "../infrastructure/logger";
 import { createDatabase } from "../infrastructure/postgres/database";
-import { createRequestPool } from "../infrastructure/postgres/pool";
+import { createLookupPool, createRequestPool } from "../infrastructure/postgres/pool";
 import { ACCOUNT_EXPIRY_TASK } from "../services/accounts/expiry";
 import type { ServiceContext } from "../services/context";
 import { RETENTION_TASK } from "../services/history/retention";
@@ -81,7 +81,10 @@ async function openContext(
   cleanups.add(() => pool.end());
   const database = createDatabase(pool);
 
-  const adapters = (await createAdapters?.(createAdapterHost(database))) ?? {};
+  // A connection of its own, so that no app call delays a push sender's lookup of tokens.
+  const adapterPool = createLookupPool(databaseUrl, 1);
+  cleanups.add(() => adapterPool.end());
+  const adapters = (await createAdapters?.(createAdapterHost(adapterPool))) ?? {};
   if (!adapters.push) {
     log.warn("No push sender: alerts go out by mail only. Provide one through ADAPTERS_MODULE");
   }

@@ -125,3 +125,16 @@ describe("the entry delay", () => {
     expect(await getGateway(fixture)).toMatchObject({ sirenActive: true });
   });
 });
+
+it("lists the alarm of an opening that was reviewed during its entry delay", async () => {
+  const { server, home, owner, sensor } = await setUpHomeAfterExitDelay();
+  await sensor.open();
+  const [opening] = await home.getEvents("open");
+  await owner.call("POST /alerts/:alertId/review", { alertId: opening.id, note: "Me" });
+
+  await server.advanceTime(MINUTE_MS);
+
+  expect((await home.getDashboard()).alerts).toMatchObject([
+    { id: opening.id, reviewedBy: null, reviewNote: null },
+  ]);
+});

@@ -99,6 +99,20 @@ describe("resumed activity", () => {
 });
 
 describe("a pause", () => {
+  it("restarts every period when another sensor's report is the first to find it expired", async () => {
+    const fixture = await setUpWatchedHome();
+    const { server, home, sensor, rawGateway } = fixture;
+    const otherSensor = await home.addSensor({ name: "Hall window" });
+    const { body } = await requestPause(fixture, "2026-03-02");
+    server.clock.advance(Date.parse(body.watchOverPausedUntil) - server.clock.now());
+
+    await rawGateway.postEvents({ type: "open", sensor: otherSensor.serial });
+
+    expect(await home.getSensor(sensor.id)).toMatchObject({
+      inactivityDueAt: "2026-03-02T17:00:00.000Z",
+    });
+  });
+
   it("lasts through the chosen day in the home's zone", async () => {
     const response = await requestPause(await setUpWatchedHome(), "2026-03-04");
 

@@ -45,6 +45,7 @@ export function applyMessages(
   return unknownSensorMessages;
 }
 
+/** The query `updateLastSeenTimes` takes the heartbeats for which this would change only times. */
 function applyHeartbeat(decision: Decision, heartbeat: Heartbeat, clockOffsetMs: number): void {
   const { gateway, sensors } = decision.state;
   if (!gateway) return;

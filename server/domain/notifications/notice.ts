@@ -17,6 +17,17 @@ export type QueuedNotice = Pick<Notice, "homeName" | "timezone"> & {
 
 const URGENT_WARNING_PATTERN = /^(severe|extreme)$/i;
 
+/** Keeps only what delivery reads, because the queue's cost grows with the size of its jobs. */
+export function toQueuedNotice({ event, homeName, timezone }: Notice): QueuedNotice {
+  const { id, homeId, type, occurredAt, receivedAt, incidentId, details } = event;
+  const { sensorName, userName } = event;
+  return {
+    event: { id, homeId, type, occurredAt, receivedAt, incidentId, details, sensorName, userName },
+    homeName,
+    timezone,
+  };
+}
+
 /** Returns the id under which deliveries are recorded. The alarms of one incident share it. */
 export function getAlertId(event: Pick<NoticeEvent, "id" | "incidentId">): string {
   return event.incidentId ?? event.id;

@@ -14,9 +14,17 @@ import {
   SILENCE_COMMAND_KEY,
 } from "../home/commands";
 import { getSirenUntil } from "../home/siren";
-import type { GatewayRecord, HomeRecord, HomeState, SensorRecord } from "../home/state";
+import type { GatewayRecord, HomeState, SensorRecord, SirenState } from "../home/state";
 import { getInactivityDueAt } from "../home/watch-over";
 import { type EpochMs, toIsoDateTime } from "../time";
+
+/** What the home list needs beside a home's own record and its gateway. */
+export type HomeOverview = {
+  homeId: string;
+  role: Role;
+  sensorGroups: (Pick<Sensor, "status" | "watchOver"> & { count: number })[];
+  hasUnreviewedAlerts: boolean;
+};
 
 export function toHome({ home, gateway }: HomeState): Home {
   const armCommand = findCommand(gateway, ARM_STATE_COMMAND_KEY);
@@ -44,22 +52,25 @@ export function toHome({ home, gateway }: HomeState): Home {
   };
 }
 
-export function toHomeSummary(state: HomeState, role: Role, now: EpochMs): HomeSummary {
+export function toHomeSummary(
+  state: HomeState,
+  { role, sensorGroups, hasUnreviewedAlerts }: HomeOverview,
+  now: EpochMs,
+): HomeSummary {
   const gateway = state.gateway && toGateway(state.home, state.gateway, now);
-  const guardingSensors = state.sensors.filter(({ status, watchOverSince }) =>
-    isSensorGuarding({ status, watchOver: watchOverSince !== null }),
-  );
+  const guardingGroups = sensorGroups.filter(isSensorGuarding);
   return {
     ...toHome(state),
     role,
     gatewayStatus: gateway?.status ?? null,
-    guardingSensorCount: guardingSensors.length,
+    guardingSensorCount: guardingGroups.reduce((sum, { count }) => sum + count, 0),
+    hasUnreviewedAlerts,
     sirenUntil: gateway?.sirenUntil ?? null,
     sirenAlertId: gateway?.sirenAlertId ?? null,
   };
 }
 
-export function toGateway(home: HomeRecord, gateway: GatewayRecord, now: EpochMs): Gateway {
+export function toGateway(home: SirenState, gateway: GatewayRecord, now: EpochMs): Gateway {
   const sirenUntil = getSirenUntil(home, now);
   const silenceCommand = findCommand(gateway, SILENCE_COMMAND_KEY);
   const isSilencePending = silenceCommand && !isCommandExpired(silenceCommand, now);

@@ -3,21 +3,24 @@ import { CompiledQuery } from "kysely";
 import pg from "pg";
 import type { Logger } from "pino";
 import type { Broadcast } from "../../domain/broadcast";
+import {
+  BROADCAST_CHANNEL,
+  encodeBroadcasts,
+  PUBLISH_SQL,
+  splitPayload,
+} from "./broadcast-payloads";
 import type { Database } from "./database";
 import { isQueryTimeout } from "./errors";
 import { destroyPooledConnections, getClientConfig } from "./pool";
 
-const CHANNEL = "sillwatch";
 const RECONNECT_DELAY_MS = 250;
 const PING_INTERVAL_MS = 1_000;
 const PING_TIMEOUT_MS = 4_000;
 
-/** One NOTIFY for each element of the JSON array `$1`. Each must stay under 8,000 bytes. */
-export const PUBLISH_SQL = `
-  select count(pg_notify('${CHANNEL}', broadcast::text)) from json_array_elements($1) broadcast`;
-
 export type BroadcastSubscriber = {
   handleBroadcast(broadcast: Broadcast): void;
+  /** Broadcasts for a home's sockets are parsed only if some subscriber returns true. */
+  isHomeJoined?(homeId: string): boolean;
   /** Called after a reconnect, because broadcasts committed during the break are lost. */
   resynchronize(): Promise<void> | void;
 };
@@ -27,7 +30,7 @@ export async function publishBroadcasts(
   transaction: Database,
   broadcasts: Broadcast[],
 ): Promise<void> {
-  await transaction.executeQuery(CompiledQuery.raw(PUBLISH_SQL, [JSON.stringify(broadcasts)]));
+  await transaction.executeQuery(CompiledQuery.raw(PUBLISH_SQL, [encodeBroadcasts(broadcasts)]));
 }
 
 /** Holds this process's LISTEN connection, and replaces it when it breaks or stops answering. */
@@ -57,7 +60,7 @@ export class BroadcastListener {
     });
     try {
       await client.connect();
-      await client.query(`listen ${CHANNEL}`);
+      await client.query(`listen ${BROADCAST_CHANNEL}`);
       for (const subscriber of this.subscribers) await subscriber.resynchronize();
       // Fails if the connection broke meanwhile, before there was an `end` handler.
       await client.query("select 1");
@@ -100,11 +103,15 @@ export class BroadcastListener {
   }
 
   #dispatch(payload: string): void {
-    try {
-      const broadcast = JSON.parse(payload) as Broadcast;
-      for (const subscriber of this.subscribers) subscriber.handleBroadcast(broadcast);
-    } catch (error) {
-      this.log.error({ err: error }, "Broadcast dispatch failed");
+    const isHomeJoined = (homeId: string): boolean =>
+      this.subscribers.some((subscriber) => subscriber.isHomeJoined?.(homeId));
+    for (const text of splitPayload(payload, isHomeJoined)) {
+      try {
+        const broadcast = JSON.parse(text) as Broadcast;
+        for (const subscriber of this.subscribers) subscriber.handleBroadcast(broadcast);
+      } catch (error) {
+        this.log.error({ err: error }, "Broadcast dispatch failed");
+      }
     }
   }
 }

@@ -1,39 +1,57 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { type GatewayEventsResponse, LIMITS, type RejectedMessage } from "@sillwatch/contract";
 import type pg from "pg";
+import { getClockOffsetMs } from "../../domain/gateway-link/message-time";
 import { parseMessage } from "../../domain/gateway-link/parse-message";
 import type { Clock } from "../../domain/ports/Clock";
 import { InvalidMessageError, RefusalError } from "../../domain/RefusalError";
 import { toIsoDateTime } from "../../domain/time";
+import { REQUEST_TIMEOUTS } from "../../infrastructure/postgres/pool";
+import {
+  type HeartbeatRow,
+  updateLastSeenTimes,
+} from "../../infrastructure/postgres/queries/heartbeats";
 import type { GatewayCredentials } from "../../infrastructure/secrets";
 import { Batcher } from "./Batcher";
-import { commitSubmissions, type Submission, type SubmissionResult } from "./commit-messages";
+import {
+  commitSubmissions,
+  type Receipt,
+  type Submission,
+  type SubmissionResult,
+} from "./commit-messages";
 
-const MAX_BATCH_MESSAGE_COUNT = 200;
-const MAX_QUEUED_REQUEST_COUNT = 10_000;
+const BATCH_LIMITS = { maxBatchSize: 200, maxQueueLength: 10_000 };
+const MAX_LOCK_RETRY_DELAY_MS = 25;
 
 /** Handles POST /gateway/events. */
 export class MessageReceiver {
   readonly #detectionBatcher: Batcher<Submission, SubmissionResult>;
   /** Heartbeats and check-ins have their own queue, so that a detection never waits in it. */
   readonly #routineBatcher: Batcher<Submission, SubmissionResult>;
+  /** The fast path: nearly every message is a heartbeat that changes only times. */
+  readonly #heartbeatBatcher: Batcher<HeartbeatRow, string | null>;
 
   constructor(
     pool: pg.Pool,
     private readonly clock: Clock,
   ) {
     const options = {
+      ...BATCH_LIMITS,
       processBatch: (submissions: Submission[]) => commitSubmissions(pool, clock, submissions),
       getItemSize: ({ messages }: Submission) => Math.max(messages.length, 1),
-      maxBatchSize: MAX_BATCH_MESSAGE_COUNT,
-      maxQueueLength: MAX_QUEUED_REQUEST_COUNT,
     };
     this.#detectionBatcher = new Batcher(options);
     this.#routineBatcher = new Batcher(options);
+    this.#heartbeatBatcher = new Batcher({
+      ...BATCH_LIMITS,
+      processBatch: (heartbeats) => updateLastSeenTimes(pool, heartbeats),
+      getItemSize: () => 1,
+    });
   }
 
   /** Resolves after the commit. `body` is one message or an array of them. */
   async receiveMessages(
-    credentials: GatewayCredentials,
+    { serial, secretHash }: GatewayCredentials,
     body: unknown,
   ): Promise<GatewayEventsResponse> {
     const items: unknown[] = Array.isArray(body) ? body : [body];
@@ -42,24 +60,55 @@ export class MessageReceiver {
     const receivedAt = this.clock.now();
     const parsedItems = items.map((item) => parseMessage(item, receivedAt));
     const messages = parsedItems.filter((item) => item.type !== "invalid");
-    if (messages.some(({ serial }) => serial !== credentials.serial)) {
+    if (messages.some((message) => message.serial !== serial)) {
       throw new RefusalError("wrongGatewaySecret");
     }
 
-    const isRoutine = messages.every(({ type }) => type === "heartbeat" || type === "status");
-    const batcher = isRoutine ? this.#routineBatcher : this.#detectionBatcher;
-    const result = await batcher.submit({ messages, ...credentials });
-    if (!result.isAuthenticated) throw new RefusalError("wrongGatewaySecret");
+    const submission = { serial, secretHash, messages };
+    const { pairingId, unknownSensorMessages } =
+      (await this.#commitLoneHeartbeat(submission)) ?? (await this.#commitSubmission(submission));
 
     const rejected: RejectedMessage[] = [];
     for (const [index, item] of parsedItems.entries()) {
       if (item.type === "invalid") {
         if (!Array.isArray(body)) throw new InvalidMessageError(item.reason);
         rejected.push({ index, message: item.reason });
-      } else if (result.unknownSensorMessages.has(item)) {
+      } else if (unknownSensorMessages.includes(item)) {
         rejected.push({ index, message: "sensor is not paired with this gateway" });
       }
     }
-    return { serverTime: toIsoDateTime(this.clock.now()), pairingId: result.pairingId, rejected };
+    return { serverTime: toIsoDateTime(this.clock.now()), pairingId, rejected };
+  }
+
+  /** Returns null if the fast path does not apply, and has then stored nothing. */
+  async #commitLoneHeartbeat({
+    serial,
+    secretHash,
+    messages,
+  }: Submission): Promise<Receipt | null> {
+    const [message] = messages;
+    if (message?.type !== "heartbeat" || messages.length > 1) return null;
+
+    const { receivedAt, firmware, bootId } = message;
+    const clockOffsetMs = getClockOffsetMs(message);
+    const row = { serial, secretHash, receivedAt, clockOffsetMs, firmware, bootId };
+    const pairingId = await this.#heartbeatBatcher.submit(row);
+    return pairingId === null ? null : { pairingId, unknownSensorMessages: [] };
+  }
+
+  /** Waits for a locked home outside the batches, so that other homes do not wait with it. */
+  async #commitSubmission(submission: Submission): Promise<Receipt> {
+    const isRoutine = submission.messages.every(
+      ({ type }) => type === "heartbeat" || type === "status",
+    );
+    const batcher = isRoutine ? this.#routineBatcher : this.#detectionBatcher;
+    const deadline = performance.now() + REQUEST_TIMEOUTS.lock_timeout;
+    for (let retryCount = 0; performance.now() < deadline; retryCount += 1) {
+      const result = await batcher.submit(submission);
+      if (result === "wrongSecret") throw new RefusalError("wrongGatewaySecret");
+      if (result !== "homeLocked") return result;
+      await delay(Math.min(retryCount + 1, MAX_LOCK_RETRY_DELAY_MS));
+    }
+    throw new RefusalError("databaseUnavailable");
   }
 }

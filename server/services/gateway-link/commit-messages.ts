@@ -5,9 +5,10 @@ import { isSensorReport, type ParsedMessage } from "../../domain/gateway-link/pa
 import { getArmHistoryStart } from "../../domain/home/arm-history";
 import type { Clock } from "../../domain/ports/Clock";
 import { runHomeTransaction } from "../../infrastructure/postgres/home-store/home-transaction";
+import { lockGatewayHomeStates } from "../../infrastructure/postgres/home-store/lock-states";
+import { runPipelined } from "../../infrastructure/postgres/pipelining";
 import {
   readArmHistory,
-  readSecretHashes,
   readStoredDeduplicationKeys,
 } from "../../infrastructure/postgres/queries/gateway-link";
 import type { GatewayCredentials } from "../../infrastructure/secrets";
@@ -15,11 +16,10 @@ import type { GatewayCredentials } from "../../infrastructure/secrets";
 /** The valid messages of one HTTP request. */
 export type Submission = GatewayCredentials & { messages: ParsedMessage[] };
 
-export type SubmissionResult = {
-  isAuthenticated: boolean;
-  pairingId: string | null;
-  unknownSensorMessages: ReadonlySet<ParsedMessage>;
-};
+export type Receipt = { pairingId: string | null; unknownSensorMessages: ParsedMessage[] };
+
+/** After `homeLocked`, nothing was stored, and the submission can be tried again. */
+export type SubmissionResult = Receipt | "wrongSecret" | "homeLocked";
 
 /** Authenticates `submissions` and commits all their effects in one transaction. */
 export function commitSubmissions(
@@ -27,25 +27,28 @@ export function commitSubmissions(
   clock: Clock,
   submissions: Submission[],
 ): Promise<SubmissionResult[]> {
-  const serials = submissions.map(({ serial }) => serial);
+  const allMessages = submissions.flatMap(({ messages }) => messages);
+  const reports = allMessages.filter(isSensorReport);
+  const deduplicationKeys = reports.flatMap(({ deduplicationKey }) => deduplicationKey ?? []);
+  // A report involves only its own sensor; a heartbeat or an acknowledgement can involve any.
+  const hasOnlyReports = reports.length === allMessages.length;
+  const sensorSerials = hasOnlyReports ? reports.map(({ sensorSerial }) => sensorSerial) : null;
 
-  return runHomeTransaction(pool, clock, async ({ client, lockHomes }) => {
+  return runHomeTransaction(pool, clock, async ({ client, beginDecisions }) => {
     // The statements run in this order, so the keys are read under the homes' locks.
-    const [decisions, secretHashes, storedKeyRows] = await Promise.all([
-      lockHomes("gatewaySerial", serials),
-      readSecretHashes(client, serials),
-      readStoredDeduplicationKeys(client, listDeduplicationKeys(submissions)),
+    const [{ gateways, states }, storedKeyRows] = await runPipelined(client, () => [
+      lockGatewayHomeStates(client, submissions, sensorSerials),
+      readStoredDeduplicationKeys(client, deduplicationKeys),
     ]);
-    const isAuthenticated = ({ serial, secretHash }: Submission): boolean =>
-      secretHashes.get(serial) === secretHash;
-    const messagesBySerial = groupMessagesBySerial(submissions.filter(isAuthenticated));
-    const pairingIds = new Map<string, string>();
-    const unknownSensorMessages = new Set<ParsedMessage>();
+    const gatewaysBySecretHash = new Map(gateways.map((gateway) => [gateway.secretHash, gateway]));
+    const messagesBySerial = groupMessagesBySerial(
+      submissions.filter(({ secretHash }) => gatewaysBySecretHash.has(secretHash)),
+    );
+    const receiptsBySerial = new Map<string, Receipt>();
 
-    for (const decision of decisions) {
+    for (const decision of beginDecisions(states)) {
       const { home, gateway } = decision.state;
       if (!gateway) continue;
-      pairingIds.set(gateway.serial, gateway.id);
 
       const messages = resolveMessageTimes(gateway, messagesBySerial.get(gateway.serial) ?? []);
       const earliestTime = Math.min(...messages.map(({ occurredAt }) => occurredAt));
@@ -56,23 +59,17 @@ export function commitSubmissions(
         .filter(({ homeId }) => homeId === home.id)
         .map(({ key }) => key);
 
-      for (const message of applyMessages(decision, messages, { armHistory, storedKeys })) {
-        unknownSensorMessages.add(message);
-      }
+      const unknownSensorMessages = applyMessages(decision, messages, { armHistory, storedKeys });
+      receiptsBySerial.set(gateway.serial, { pairingId: gateway.id, unknownSensorMessages });
     }
 
-    return submissions.map((submission) => ({
-      isAuthenticated: isAuthenticated(submission),
-      pairingId: pairingIds.get(submission.serial) ?? null,
-      unknownSensorMessages,
-    }));
+    return submissions.map(({ serial, secretHash }): SubmissionResult => {
+      const gateway = gatewaysBySecretHash.get(secretHash);
+      if (!gateway) return "wrongSecret";
+      if (gateway.homeId === null) return { pairingId: null, unknownSensorMessages: [] };
+      return receiptsBySerial.get(serial) ?? "homeLocked";
+    });
   });
-}
-
-function listDeduplicationKeys(submissions: Submission[]): string[] {
-  return submissions
-    .flatMap(({ messages }) => messages.filter(isSensorReport))
-    .flatMap(({ deduplicationKey }) => deduplicationKey ?? []);
 }
 
 function groupMessagesBySerial(submissions: Submission[]): Map<string, ParsedMessage[]> {

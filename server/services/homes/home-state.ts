@@ -5,12 +5,16 @@ import { RefusalError } from "../../domain/RefusalError";
 import { toHome } from "../../domain/views/home-view";
 import { createClientDatabase, type Database } from "../../infrastructure/postgres/database";
 import { runHomeTransaction } from "../../infrastructure/postgres/home-store/home-transaction";
+import {
+  type LockMode,
+  lockHomeStates,
+} from "../../infrastructure/postgres/home-store/lock-states";
 import { readHomeStates } from "../../infrastructure/postgres/home-store/read-states";
 import type { HomeCaller } from "../access";
 import type { ServiceContext } from "../context";
 
 export async function getHomeState({ pool }: ServiceContext, homeId: string): Promise<HomeState> {
-  const [state] = await readHomeStates(pool, "id", [homeId]);
+  const [state] = await readHomeStates(pool, [homeId]);
   if (!state) throw new RefusalError("homeNotFound");
   return state;
 }
@@ -20,10 +24,12 @@ export function updateHomes<Result>(
   { pool, clock }: Pick<ServiceContext, "pool" | "clock">,
   homeIds: string[],
   decide: (decisions: Decision[], transaction: Database) => Result | Promise<Result>,
+  lockMode: LockMode = "wait",
 ): Promise<Result> {
-  return runHomeTransaction(pool, clock, async ({ client, lockHomes }) =>
-    decide(await lockHomes("id", homeIds), createClientDatabase(client)),
-  );
+  return runHomeTransaction(pool, clock, async ({ client, beginDecisions }) => {
+    const states = await lockHomeStates(client, homeIds, lockMode);
+    return decide(beginDecisions(states), createClientDatabase(client));
+  });
 }
 
 export function updateHome<Result>(

@@ -11,11 +11,11 @@ import { RefusalError } from "../../domain/RefusalError";
 import { toIsoDateTime } from "../../domain/time";
 import { toHome, toHomeSummary } from "../../domain/views/home-view";
 import { publishBroadcasts } from "../../infrastructure/postgres/broadcast-channel";
-import { readHomeStates } from "../../infrastructure/postgres/home-store/read-states";
+import { readHomesWithoutSensors } from "../../infrastructure/postgres/home-store/read-states";
 import {
   deleteHomeRow,
   insertHome,
-  listUserMemberships,
+  listHomeOverviews,
   lockOwnedHomeCount,
 } from "../../infrastructure/postgres/queries/homes";
 import { resolveTimeZone } from "../../infrastructure/time-zones";
@@ -28,14 +28,14 @@ export async function listHomes(
   { database, pool, clock }: ServiceContext,
   caller: Caller,
 ): Promise<RouteResponses["GET /homes"]> {
-  const memberships = await listUserMemberships(database, caller.userId);
-  const homeIds = memberships.map(({ homeId }) => homeId);
-  const states = await readHomeStates(pool, "id", homeIds);
+  const overviews = await listHomeOverviews(database, caller.userId);
+  const homeIds = overviews.map(({ homeId }) => homeId);
+  const states = await readHomesWithoutSensors(pool, homeIds);
   const statesById = new Map(states.map((state) => [state.home.id, state]));
   const now = clock.now();
-  const homes = memberships.flatMap(({ homeId, role }) => {
-    const state = statesById.get(homeId);
-    return state ? toHomeSummary(state, role, now) : [];
+  const homes = overviews.flatMap((overview) => {
+    const state = statesById.get(overview.homeId);
+    return state ? toHomeSummary(state, overview, now) : [];
   });
   return { homes, serverTime: toIsoDateTime(now) };
 }

@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import {
   getHeartbeatCutoff,
   isRecovering,
@@ -6,6 +7,7 @@ import {
   type SweepState,
 } from "../../domain/downtime";
 import { superviseGateway, superviseSensors } from "../../domain/home/deadlines";
+import type { Decision } from "../../domain/home/decision";
 import {
   findDueHomeIds,
   lockSweepState,
@@ -17,6 +19,9 @@ import { updateHomes } from "./home-state";
 
 /** Small enough that an alarm for one of the locked homes waits only milliseconds. */
 const BATCH_HOME_COUNT = 50;
+
+/** The pause while every due home is locked by another transaction. */
+const LOCK_RETRY_DELAY_MS = 25;
 
 /** Applies expired deadlines: entry delays, sirens, pauses, silent gateways and quiet sensors. */
 export class SupervisionTask implements SweepTask {
@@ -35,12 +40,15 @@ export class SupervisionTask implements SweepTask {
     const homeIds = await findDueHomeIds(context.database, deadlines, BATCH_HOME_COUNT);
     if (homeIds.length === 0) return false;
 
-    await updateHomes(context, homeIds, (decisions) => {
+    function superviseHomes(decisions: Decision[]): number {
       for (const decision of decisions) {
         superviseGateway(decision, heartbeatCutoff);
         if (includesSensors) superviseSensors(decision);
       }
-    });
+      return decisions.length;
+    }
+    const supervisedCount = await updateHomes(context, homeIds, superviseHomes, "skip");
+    if (supervisedCount === 0) await delay(LOCK_RETRY_DELAY_MS);
     return true;
   }
 

@@ -2,14 +2,15 @@ import type pg from "pg";
 import { v7 as createId } from "uuid";
 import { beginDecision } from "../../../domain/home/deadlines";
 import type { Decision } from "../../../domain/home/decision";
+import type { HomeState } from "../../../domain/home/state";
 import type { Clock } from "../../../domain/ports/Clock";
-import { type HomeKey, lockHomeStates } from "./read-states";
+import { runPipelined } from "../pipelining";
 import { buildDecisionQueries } from "./write-decisions";
 
 export type HomeTransaction = {
   client: pg.PoolClient;
-  /** Locks the homes that exist and begins a decision on each, which the commit then stores. */
-  lockHomes(key: HomeKey, values: string[]): Promise<Decision[]>;
+  /** Begins a decision on each home, which `client` must have locked. The commit stores them. */
+  beginDecisions(states: HomeState[]): Decision[];
 };
 
 /**
@@ -24,8 +25,7 @@ export async function runHomeTransaction<Result>(
   const client = await pool.connect();
   const decisions: Decision[] = [];
 
-  async function lockHomes(key: HomeKey, values: string[]): Promise<Decision[]> {
-    const states = await lockHomeStates(client, key, values);
+  function beginDecisions(states: HomeState[]): Decision[] {
     // Read after the lock, so that one home's decisions are ordered in time.
     const now = clock.now();
     const newDecisions = states.map((state) => beginDecision(state, now, createId));
@@ -34,10 +34,15 @@ export async function runHomeTransaction<Result>(
   }
 
   try {
-    const [, result] = await Promise.all([client.query("begin"), work({ client, lockHomes })]);
+    const [, result] = await runPipelined(client, () => [
+      client.query("begin"),
+      work({ client, beginDecisions }),
+    ]);
     // After a failed write, PostgreSQL turns the pipelined COMMIT into a rollback.
-    const queries = [...buildDecisionQueries(decisions), { text: "commit" }];
-    await Promise.all(queries.map((query) => client.query(query)));
+    await runPipelined(client, () => [
+      ...buildDecisionQueries(decisions).map((query) => client.query(query)),
+      client.query("commit"),
+    ]);
     client.release();
     return result;
   } catch (error) {

@@ -1,15 +1,16 @@
 import type { PushToken } from "@sillwatch/contract";
-import { sql } from "kysely";
-import type { Database } from "../database";
+import type pg from "pg";
 
-export function readPushTokens(database: Database, userIds: string[]): Promise<PushToken[]> {
-  return database
-    .selectFrom("pushTokens")
-    .select(["userId", "token", "platform"])
-    .where("userId", "=", sql<string>`any(${userIds})`)
-    .execute();
+/** Runs for every push, so it is a prepared statement instead of a Kysely query. */
+export async function readPushTokens(pool: pg.Pool, userIds: string[]): Promise<PushToken[]> {
+  const { rows } = await pool.query<PushToken>({
+    name: "read-push-tokens",
+    text: 'select user_id as "userId", token, platform from push_tokens where user_id = any($1)',
+    values: [userIds],
+  });
+  return rows;
 }
 
-export async function deletePushToken(database: Database, token: string): Promise<void> {
-  await database.deleteFrom("pushTokens").where("token", "=", token).execute();
+export async function deletePushToken(pool: pg.Pool, token: string): Promise<void> {
+  await pool.query("delete from push_tokens where token = $1", [token]);
 }

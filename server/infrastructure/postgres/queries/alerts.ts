@@ -6,7 +6,7 @@ import { type EventRow, selectEvents } from "./events";
 export type Review = { reviewedBy: string; reviewedAt: EpochMs; reviewNote: string | null };
 
 /** The predicate of the index `events_unreviewed`. */
-const IS_UNREVIEWED_ALERT = sql<boolean>`
+export const IS_UNREVIEWED_ALERT = sql<boolean>`
   reviewed_at is null and (incident_id is not null or type = 'inactivity')`;
 
 export function findEvent(database: Database, eventId: string): Promise<EventRow | undefined> {

@@ -12,19 +12,6 @@ export type CommandQueue = {
   commands: QueuedCommand[] | null;
 };
 
-export async function readSecretHashes(
-  client: pg.PoolClient,
-  serials: string[],
-): Promise<Map<string, string>> {
-  const { rows } = await client.query<[string, string]>({
-    name: "read-secret-hashes",
-    text: "select serial, secret_hash from gateway_devices where serial = any($1)",
-    values: [serials],
-    rowMode: "array",
-  });
-  return new Map(rows);
-}
-
 export async function readStoredDeduplicationKeys(
   client: pg.PoolClient,
   keys: string[],

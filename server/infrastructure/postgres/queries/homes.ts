@@ -1,7 +1,8 @@
-import type { Role } from "@sillwatch/contract";
 import { sql } from "kysely";
 import type { HomeRecord } from "../../../domain/home/state";
+import type { HomeOverview } from "../../../domain/views/home-view";
 import type { Database } from "../database";
+import { IS_UNREVIEWED_ALERT } from "./alerts";
 
 /** Locks the user first, so that concurrent requests cannot both pass a limit on the count. */
 export async function lockOwnedHomeCount(transaction: Database, userId: string): Promise<number> {
@@ -65,10 +66,25 @@ export async function deleteHomeRow(
 export function listUserMemberships(
   database: Database,
   userId: string,
-): Promise<{ homeId: string; role: Role }[]> {
+): Promise<{ homeId: string }[]> {
+  return database.selectFrom("memberships").select("homeId").where("userId", "=", userId).execute();
+}
+
+/** Returns the user's homes in the order of joining. */
+export function listHomeOverviews(database: Database, userId: string): Promise<HomeOverview[]> {
+  const sensorGroups = sql<HomeOverview["sensorGroups"]>`(
+    select coalesce(json_agg(sensor_group), '[]') from (
+      select status collate "C", watch_over_since is not null as "watchOver", count(*)
+      from sensors where home_id = memberships.home_id group by 1, 2
+    ) as sensor_group)`;
+  // The order selects the index `events_unreviewed`; for EXISTS, PostgreSQL may scan the table.
+  const hasUnreviewedAlerts = sql<boolean>`(
+    select true from events where home_id = memberships.home_id and ${IS_UNREVIEWED_ALERT}
+    order by occurred_at desc limit 1) is true`;
   return database
     .selectFrom("memberships")
     .select(["homeId", "role"])
+    .select([sensorGroups.as("sensorGroups"), hasUnreviewedAlerts.as("hasUnreviewedAlerts")])
     .where("userId", "=", userId)
     .orderBy("joinedAt")
     .orderBy("homeId")

@@ -1,0 +1,67 @@
+import type pg from "pg";
+import type { EpochMs } from "../../../domain/time";
+import type { GatewayCredentials } from "../../secrets";
+import { BROADCAST_CHANNEL } from "../broadcast-payloads";
+import { GATEWAY_COLUMNS } from "../home-store/columns";
+import { buildSelectList } from "../home-store/record-sql";
+
+/** A null field keeps the stored value. */
+export type HeartbeatRow = GatewayCredentials & {
+  receivedAt: EpochMs;
+  clockOffsetMs: number | null;
+  firmware: string | null;
+  bootId: string | null;
+};
+
+/**
+ * Locks each home first, as every writer does. It skips locked homes, so it needs no lock order.
+ * `is true` keeps the planner from scanning the index of online gateways.
+ */
+const UPDATE_LAST_SEEN_SQL = `
+  with heartbeat as materialized (
+    select * from rows from (
+      json_to_recordset($1) as (serial text, "secretHash" text, "receivedAt" bigint,
+        "clockOffsetMs" bigint, firmware text, "bootId" text)
+    ) with ordinality as input,
+    lateral (
+      select id as locked_home_id, siren_alert_id, siren_timeout_at from homes
+      where id = (select home_id from gateways where serial = input.serial)
+        and "secretHash" = (select secret_hash from gateway_devices where serial = input.serial)
+      for no key update skip locked
+    ) as home
+  ), updated as (
+    update gateways
+    set last_seen_at = greatest(last_seen_at, "receivedAt"),
+      clock_offset_ms = coalesce("clockOffsetMs", clock_offset_ms)
+    from heartbeat
+    where home_id = locked_home_id and gateways.serial = heartbeat.serial
+      and (status = 'online') is true and commands::text = '[]'
+      and (heartbeat.firmware is null or heartbeat.firmware = gateways.firmware)
+      and ("bootId" is null or "bootId" = boot_id)
+    returning gateways.*, ordinality, siren_alert_id, siren_timeout_at
+  )
+  select ordinality - 1, id, pg_notify('${BROADCAST_CHANNEL}', home_id || ' ' || (
+    select to_json(broadcast) from (
+      select 'heartbeatRecorded' as kind, siren_alert_id as "sirenAlertId",
+        siren_timeout_at as "sirenTimeoutAt", ${buildSelectList(GATEWAY_COLUMNS)}
+    ) as broadcast
+  ))
+  from updated`;
+
+/**
+ * Commits the heartbeats that no rule reacts to: those of an online gateway that has no commands
+ * and reports nothing new. Returns the pairing id for each of them, and null for the others.
+ */
+export async function updateLastSeenTimes(
+  pool: pg.Pool,
+  heartbeats: HeartbeatRow[],
+): Promise<(string | null)[]> {
+  const { rows } = await pool.query<[index: number, pairingId: string]>({
+    name: "update-last-seen-times",
+    text: UPDATE_LAST_SEEN_SQL,
+    values: [JSON.stringify(heartbeats)],
+    rowMode: "array",
+  });
+  const pairingIds = new Map(rows);
+  return heartbeats.map((_, index) => pairingIds.get(index) ?? null);
+}
