@@ -23,7 +23,7 @@ export async function startSignedInDevice() {
   vi.useRealTimers().useFakeTimers({ now: NOW_MS });
   const device = new TestDevice();
   await device.launch();
-  await device.store.dispatch(accountApi.endpoints.signIn.initiate({ email: "", password: "" }));
+  await device.signIn();
   device.openHome();
   await advanceTime();
   device.socket.onReady();
@@ -81,9 +81,18 @@ export class TestDevice {
     await stateRestored;
   }
 
+  signIn() {
+    return this.store.dispatch(accountApi.endpoints.signIn.initiate({ email: "", password: "" }));
+  }
+
   openHome() {
     this.store.dispatch(homesApi.endpoints.getDashboard.initiate(HOME_ARGS));
     this.store.dispatch(historyApi.endpoints.getHistory.initiate(HOME_ARGS));
+  }
+
+  refetchDashboard() {
+    const { getDashboard } = homesApi.endpoints;
+    return this.store.dispatch(getDashboard.initiate(HOME_ARGS, { forceRefetch: true }));
   }
 
   /** Makes the next call of `route` wait, and returns the function that answers it. */

@@ -14,9 +14,6 @@ import {
   startSignedInDevice,
 } from "../../../test/app/TestDevice";
 
-const refetchDashboard = () =>
-  homesApi.endpoints.getDashboard.initiate(HOME_ARGS, { forceRefetch: true });
-
 test("the socket joins every home in the list", async () => {
   const device = await startSignedInDevice();
   expect(device.connection.setHomeIds).toHaveBeenLastCalledWith(["home-1"]);
@@ -65,7 +62,7 @@ test("a burst of 30 messages changes the dashboard twice", async () => {
 test("a slow read does not overwrite a newer message", async () => {
   const device = await startSignedInDevice();
   const respond = device.deferResponse("GET /homes/:homeId");
-  device.store.dispatch(refetchDashboard());
+  device.refetchDashboard();
   await advanceTime();
 
   device.socket.onMessage({ name: "arm:changed", payload: createHome({ armState: "disarmed" }) });
@@ -92,7 +89,7 @@ test("a read that was running when the socket reconnected is repeated", async ()
   const device = await startSignedInDevice();
   device.routes["GET /homes/:homeId"] = () => createAccepted(createDashboard({ sensors: [] }));
   const respond = device.deferResponse("GET /homes/:homeId");
-  device.store.dispatch(refetchDashboard());
+  device.refetchDashboard();
   await advanceTime();
 
   device.socket.onReady();
@@ -102,26 +99,40 @@ test("a read that was running when the socket reconnected is repeated", async ()
   expect(device.getDashboardQuery().data.sensors).toEqual([]);
 });
 
-test("a sensor that stops guarding refreshes the home list's count", async () => {
+test("losing the last guarding sensor refreshes the home list", async () => {
   const device = await startSignedInDevice();
   device.routes["GET /homes"] = () =>
-    createAccepted({ homes: [createHome({ guardingSensorCount: 1 })] });
+    createAccepted({ homes: [createHome({ guardingSensorCount: 0 })] });
 
-  device.socket.onMessage({ name: "sensor:update", payload: createSensor({ status: "lost" }) });
+  for (const id of ["sensor-1", "sensor-2"]) {
+    device.socket.onMessage({
+      name: "sensor:update",
+      payload: createSensor({ id, status: "lost" }),
+    });
+  }
   await advanceTime();
 
-  expect(selectHomesQuery(device.store.getState()).data[0].guardingSensorCount).toBe(1);
+  expect(selectHomesQuery(device.store.getState()).data[0].guardingSensorCount).toBe(0);
 });
 
-test.each([3_600_000, -3_600_000])(
-  "the clock follows a server that is %i ms ahead",
-  async (offsetMs) => {
+test.each([
+  { status: "ok", guardingSensorCount: 2, expectedCallCount: 0 },
+  { status: "lost", guardingSensorCount: 1, expectedCallCount: 1 },
+  { status: "ok", guardingSensorCount: 0, expectedCallCount: 1 },
+])(
+  "a sensor that is $status in an unopened home with $guardingSensorCount guarding costs $expectedCallCount calls",
+  async ({ status, guardingSensorCount, expectedCallCount }) => {
     const device = await startSignedInDevice();
-    const serverTime = new Date(Date.now() + offsetMs).toISOString();
-    device.routes["GET /homes/:homeId"] = () => createAccepted(createDashboard({ serverTime }));
+    device.routes["GET /homes"] = () =>
+      createAccepted({ homes: [createHome(), createHome({ id: "home-2", guardingSensorCount })] });
+    device.socket.onReady();
+    await advanceTime();
+    device.calls = [];
 
-    await device.store.dispatch(refetchDashboard());
+    const payload = createSensor({ homeId: "home-2", status });
+    device.socket.onMessage({ name: "sensor:update", payload });
+    await advanceTime();
 
-    expect(device.store.getState().clock.offsetMs).toBe(offsetMs);
+    expect(device.calls).toHaveLength(expectedCallCount);
   },
 );

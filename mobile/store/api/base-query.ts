@@ -1,4 +1,4 @@
-import { addListener, type Dispatch, type UnsubscribeListener } from "@reduxjs/toolkit";
+import { addListener, type Dispatch, isAnyOf, type UnsubscribeListener } from "@reduxjs/toolkit";
 import type { BaseQueryApi, BaseQueryFn } from "@reduxjs/toolkit/query/react";
 import { HOME_NOT_FOUND_CODE, SESSION_EXPIRED_CODE } from "@sillwatch/contract";
 import type { CallFailure } from "@/domain/call-outcome";
@@ -32,9 +32,10 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, CallFailure, object, Ca
   const outcome = await (context.extra as Ports).api.call(request, caller);
   const concurrentMessages = stopRecording();
 
+  // A call from before a sign-in or sign-out must not affect the current session.
+  if (selectToken(getState()) !== caller.token) return { error: { kind: "unanswered" } };
   if (outcome.kind !== "accepted") {
-    const isSameSession = selectToken(getState()) === caller.token;
-    if (isSameSession) handleFailure(outcome, request, context);
+    handleFailure(outcome, request, context);
     return { error: outcome };
   }
   dispatch(serverAnswered());
@@ -42,11 +43,15 @@ export const baseQuery: BaseQueryFn<ApiRequest, unknown, CallFailure, object, Ca
   return { data: outcome.data, meta: { concurrentMessages } };
 };
 
+/** Records a resync as `cache:invalidate`, so that a write which spans one is read back. */
 function recordMessages(dispatch: Dispatch): () => RealtimeMessage[] {
   const messages: RealtimeMessage[] = [];
   const listener = addListener({
-    actionCreator: messagesReceived,
-    effect: ({ payload }) => void messages.push(...payload),
+    matcher: isAnyOf(messagesReceived, resyncStarted),
+    effect: (action) => {
+      if (messagesReceived.match(action)) messages.push(...action.payload);
+      else messages.push({ name: "cache:invalidate", payload: {} });
+    },
   });
   const unsubscribe = dispatch(listener) as unknown as UnsubscribeListener;
   return () => {

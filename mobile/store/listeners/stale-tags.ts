@@ -3,14 +3,17 @@ import {
   type Home,
   type HomeEvent,
   isSensorGuarding,
+  SECOND_MS,
   type Sensor,
 } from "@sillwatch/contract";
 import type { RealtimeMessage } from "@/domain/ports/Realtime";
 import type { Tag, TagType } from "@/store/api/api";
-import { homesApi } from "@/store/api/homes-api";
+import { homesApi, selectHomesQuery } from "@/store/api/homes-api";
+import { selectServerOffsetMs } from "@/store/slices/clock-slice";
 import type { RootState } from "@/store/types";
 
 const HOMES_TAG: Tag = { type: "Homes" };
+const MAX_EVENT_AGE_MS = 5 * SECOND_MS;
 
 /** Returns the queries that `message` affects in ways that only the server can compute. */
 export function getStaleTags({ name, payload }: RealtimeMessage, state: RootState): Tag[] {
@@ -24,10 +27,12 @@ export function getStaleTags({ name, payload }: RealtimeMessage, state: RootStat
         ? [{ type: "Activity" }, ...createTags(payload.id, ["Alert", "History", "EntryRecords"])]
         : [];
     case "sensor:update":
-      return mayChangeGuardingCount(payload, state) ? [HOMES_TAG] : [];
+      return mayChangeGuarding(payload, state) ? [HOMES_TAG] : [];
     case "event:new":
+      return [...getEventTags(payload), ...(mayClockBeAhead(payload, state) ? [HOMES_TAG] : [])];
     case "event:update":
-      return getEventTags(payload);
+      // The dashboard holds only the newest unreviewed alerts, so a review can reveal older ones.
+      return [...getEventTags(payload), { type: "Dashboard", id: payload.homeId }];
     default:
       return [];
   }
@@ -42,11 +47,17 @@ function hasTimezoneChanged(home: Home, state: RootState): boolean {
   return selectDashboard(state, home.id)?.home.timezone !== home.timezone;
 }
 
-function mayChangeGuardingCount(sensor: Sensor, state: RootState): boolean {
-  const previous = selectDashboard(state, sensor.homeId)?.sensors.find(
-    ({ id }) => id === sensor.id,
-  );
-  return previous === undefined || isSensorGuarding(previous) !== isSensorGuarding(sensor);
+/** The home list shows only whether a home has any guarding sensor, and not how many. */
+function mayChangeGuarding(sensor: Sensor, state: RootState): boolean {
+  const home = selectHomesQuery(state).data?.find(({ id }) => id === sensor.homeId);
+  const cachedSensors = selectDashboard(state, sensor.homeId)?.sensors ?? [];
+  const knownSensors = [sensor, ...cachedSensors.filter(({ id }) => id !== sensor.id)];
+  return knownSensors.some(isSensorGuarding) !== Boolean(home?.guardingSensorCount);
+}
+
+/** A clock that has jumped ahead hides a sounding siren, and only a response can set it back. */
+function mayClockBeAhead({ receivedAt }: HomeEvent, state: RootState): boolean {
+  return Date.now() + selectServerOffsetMs(state) - Date.parse(receivedAt) > MAX_EVENT_AGE_MS;
 }
 
 function selectDashboard(state: RootState, homeId: string): Dashboard | undefined {

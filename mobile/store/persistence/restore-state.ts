@@ -2,7 +2,7 @@ import type { User } from "@sillwatch/contract";
 import type { EnumerableStorage, KeyValueStorage } from "@/domain/ports/Storage";
 import { SNAPSHOT_KEY_PREFIX, STORAGE_KEYS } from "@/store/persistence/storage-keys";
 import { offsetMeasured } from "@/store/slices/clock-slice";
-import { type OfflineCache, snapshotsReceived } from "@/store/slices/offline-cache-slice";
+import { type OfflineCache, snapshotsRestored } from "@/store/slices/offline-cache-slice";
 import {
   type AppPreferences,
   deviceLocaleRead,
@@ -27,7 +27,7 @@ export function restoreState(): AppThunk<Promise<void>> {
     if (preferences) dispatch(preferencesChanged(preferences));
     if (offsetMs) dispatch(offsetMeasured({ minMs: offsetMs, maxMs: offsetMs }));
     if (tokensToRevoke) dispatch(revocationRequested(tokensToRevoke));
-    dispatch(snapshotsReceived(snapshots));
+    dispatch(snapshotsRestored(snapshots));
 
     // The iOS keychain survives a reinstall, so a token without a user is not a session.
     if (token && user) dispatch(sessionStarted({ token, user, passwordCleared: false }));

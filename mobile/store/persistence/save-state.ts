@@ -1,7 +1,7 @@
 import type { KeyValueStorage } from "@/domain/ports/Storage";
 import { SNAPSHOT_KEY_PREFIX, STORAGE_KEYS } from "@/store/persistence/storage-keys";
 import { selectServerOffsetMs } from "@/store/slices/clock-slice";
-import type { OfflineCache } from "@/store/slices/offline-cache-slice";
+import { type OfflineCache, snapshotsRestored } from "@/store/slices/offline-cache-slice";
 import { selectPreferences } from "@/store/slices/preferences-slice";
 import { selectToken, selectUser } from "@/store/slices/session-slice";
 import type { RootState, StartListening } from "@/store/types";
@@ -31,7 +31,8 @@ export function addSaveListeners(startListening: StartListening): void {
   saveOnChange("storage", STORAGE_KEYS.clockOffsetMs, selectServerOffsetMs);
 
   startListening({
-    predicate: (_action, state, previousState) => state.offlineCache !== previousState.offlineCache,
+    predicate: (action, state, previousState) =>
+      state.offlineCache !== previousState.offlineCache && !snapshotsRestored.match(action),
     effect: async (_action, { getState, getOriginalState, extra: { storage } }) => {
       const previousCache = getOriginalState().offlineCache;
       const cache = getState().offlineCache;

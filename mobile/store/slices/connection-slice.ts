@@ -1,12 +1,16 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, isFulfilled, isPending, type PayloadAction } from "@reduxjs/toolkit";
 import type { ConnectionStatus } from "@/domain/freshness";
+import { sessionEnded } from "@/store/slices/session-slice";
 
 type ConnectionState = ConnectionStatus & { isForeground: boolean };
+
+/** RTK Query gives a cache key to queries, and none to mutations. */
+type RequestArg = { queryCacheKey?: string };
 
 const initialState: ConnectionState = {
   isServerReachable: true,
   isRealtimeReady: false,
-  resyncStartedAtMs: 0,
+  querySyncs: {},
   isForeground: true,
 };
 
@@ -33,13 +37,26 @@ export const connectionSlice = createSlice({
       state.isRealtimeReady = false;
     },
     /** Marks all server data as unconfirmed, and refetches what is in use. */
-    resyncStarted: {
-      prepare: (): { payload: number } => ({ payload: Date.now() }),
-      reducer(state, { payload }: PayloadAction<number>): void {
-        state.resyncStartedAtMs = payload;
-      },
+    resyncStarted(state): void {
+      state.querySyncs = {};
     },
   },
+  extraReducers: (builder) =>
+    builder
+      .addCase(sessionEnded, (state) => {
+        state.querySyncs = {};
+      })
+      .addMatcher(isPending, ({ querySyncs }, { meta }) => {
+        const { queryCacheKey } = meta.arg as RequestArg;
+        if (queryCacheKey === undefined) return;
+        const isConfirmed = querySyncs[queryCacheKey]?.isConfirmed ?? false;
+        querySyncs[queryCacheKey] = { latestRequestId: meta.requestId, isConfirmed };
+      })
+      .addMatcher(isFulfilled, ({ querySyncs }, { meta }) => {
+        for (const sync of Object.values(querySyncs)) {
+          if (sync.latestRequestId === meta.requestId) sync.isConfirmed = true;
+        }
+      }),
 });
 
 export const {

@@ -19,7 +19,10 @@ export const offlineCacheSlice = createSlice({
   name: "offlineCache",
   initialState,
   reducers: {
-    snapshotsReceived(state, { payload }: PayloadAction<OfflineCache>): void {
+    snapshotsRestored(_state, { payload }: PayloadAction<OfflineCache>): OfflineCache {
+      return payload;
+    },
+    snapshotsTaken(state, { payload }: PayloadAction<OfflineCache>): void {
       Object.assign(state, payload);
     },
   },
@@ -33,4 +36,4 @@ export const offlineCacheSlice = createSlice({
       .addCase(sessionEnded, () => initialState),
 });
 
-export const { snapshotsReceived } = offlineCacheSlice.actions;
+export const { snapshotsRestored, snapshotsTaken } = offlineCacheSlice.actions;
