@@ -7,11 +7,13 @@ import { SocketConnection } from "@/infrastructure/realtime/SocketConnection";
 async function connect({ refusedHandshakeCount = 0, refusedJoinCount = 0 } = {}) {
   const httpServer = createServer().listen(0, "127.0.0.1");
   const server = new Server(httpServer);
+  const joins = [];
   server.use((_socket, next) => next(refusedHandshakeCount-- > 0 ? new Error("busy") : undefined));
   server.on("connection", (socket) =>
-    socket.on("home:join", (homeId, acknowledge) => {
+    socket.on("home:join", (homeIds, acknowledge) => {
+      joins.push(homeIds);
       const ok = refusedJoinCount-- <= 0;
-      if (ok) socket.join(homeId);
+      if (ok) socket.join(homeIds);
       acknowledge({ ok });
     }),
   );
@@ -34,7 +36,7 @@ async function connect({ refusedHandshakeCount = 0, refusedJoinCount = 0 } = {})
     return server.close();
   });
   await waitForCalls(handlers.onReady, 1);
-  return { server, connection, handlers };
+  return { server, connection, handlers, joins };
 }
 
 const waitForCalls = (handler, count) =>
@@ -57,6 +59,19 @@ test("a refused handshake is reported and retried", async () => {
 
 test("a refused join is retried before the connection is ready", async () => {
   await expectDelivery(await connect({ refusedJoinCount: 1 }));
+});
+
+test("all rooms are joined with one message, and again only for a new home", async () => {
+  const { connection, handlers, joins } = await connect();
+
+  connection.setHomeIds(["home-1"]);
+  connection.setHomeIds(["home-1", "home-3"]);
+
+  await waitForCalls(handlers.onReady, 2);
+  expect(joins).toEqual([
+    ["home-1", "home-2"],
+    ["home-1", "home-3"],
+  ]);
 });
 
 test.each([

@@ -17,10 +17,9 @@ const JOIN_TIMEOUT_MS = 10 * SECOND_MS;
 export class SocketConnection implements RealtimeConnection {
   private readonly socket: Socket<ServerToClientEvents, ClientToServerEvents>;
   private readonly handlers: RealtimeHandlers;
-  private readonly rooms = new Map<string, "joining" | "joined">();
   /** Null until the user's homes are known. */
   private homeIds: string[] | null = null;
-  private isReady = false;
+  private latestJoinId = 0;
   private retryCount = 0;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -33,25 +32,22 @@ export class SocketConnection implements RealtimeConnection {
       reconnectionDelay: MIN_RETRY_DELAY_MS,
       reconnectionDelayMax: MAX_RETRY_DELAY_MS,
     });
-    this.socket.on("connect", () => this.syncRooms());
+    this.socket.on("connect", () => this.joinRooms());
     this.socket.on("disconnect", (reason) => {
-      this.rooms.clear();
-      this.handleInterruption();
+      handlers.onInterrupted();
       if (reason === "io server disconnect") this.handleRejection();
     });
     this.socket.on("connect_error", () => {
-      this.handleInterruption();
+      handlers.onInterrupted();
       if (!this.socket.active) this.handleRejection();
     });
     this.socket.onAny((name, payload) => handlers.onMessage({ name, payload } as RealtimeMessage));
   }
 
   setHomeIds(homeIds: string[]): void {
+    const hasNewHome = this.homeIds === null || homeIds.some((id) => !this.homeIds?.includes(id));
     this.homeIds = homeIds;
-    for (const homeId of this.rooms.keys()) {
-      if (!homeIds.includes(homeId)) this.rooms.delete(homeId);
-    }
-    this.syncRooms();
+    if (hasNewHome) this.joinRooms();
   }
 
   reconnect(): void {
@@ -63,34 +59,26 @@ export class SocketConnection implements RealtimeConnection {
     this.socket.off().offAny().disconnect();
   }
 
-  private syncRooms(): void {
+  /** Joins all rooms with one message, because each message counts toward the user's call limit. */
+  private joinRooms(): void {
     if (!this.socket.connected || this.homeIds === null) return;
-    for (const homeId of this.homeIds) {
-      if (!this.rooms.has(homeId)) this.joinRoom(homeId);
+    this.latestJoinId += 1;
+    const joinId = this.latestJoinId;
+    if (this.homeIds.length === 0) {
+      this.handleJoined();
+      return;
     }
-    this.reportIfReady();
-  }
-
-  private joinRoom(homeId: string): void {
-    this.isReady = false;
-    this.rooms.set(homeId, "joining");
-    this.socket.timeout(JOIN_TIMEOUT_MS).emit("home:join", homeId, (error, result) => {
-      if (!this.socket.connected || !this.rooms.has(homeId)) return;
-      if (error || !result.ok) {
-        this.rooms.delete(homeId);
-        this.handleInterruption();
-        this.scheduleRetry();
-        return;
-      }
-      this.rooms.set(homeId, "joined");
-      this.reportIfReady();
+    this.socket.timeout(JOIN_TIMEOUT_MS).emit("home:join", this.homeIds, (error, result) => {
+      if (!this.socket.connected || joinId !== this.latestJoinId) return;
+      if (!error && result.ok) return this.handleJoined();
+      this.handlers.onInterrupted();
+      this.scheduleRetry();
     });
   }
 
-  private reportIfReady(): void {
-    const hasJoinedAll = this.homeIds?.every((homeId) => this.rooms.get(homeId) === "joined");
-    if (this.isReady || !hasJoinedAll) return;
-    this.isReady = true;
+  private handleJoined(): void {
+    clearTimeout(this.retryTimer);
+    this.retryTimer = undefined;
     this.retryCount = 0;
     this.handlers.onReady();
   }
@@ -101,11 +89,6 @@ export class SocketConnection implements RealtimeConnection {
     this.handlers.onRejected();
   }
 
-  private handleInterruption(): void {
-    this.isReady = false;
-    this.handlers.onInterrupted();
-  }
-
   private scheduleRetry(): void {
     if (this.retryTimer !== undefined) return;
     const maxDelayMs = Math.min(MIN_RETRY_DELAY_MS * 2 ** this.retryCount, MAX_RETRY_DELAY_MS);
@@ -113,7 +96,7 @@ export class SocketConnection implements RealtimeConnection {
     this.retryCount += 1;
     this.retryTimer = setTimeout(() => {
       this.retryTimer = undefined;
-      if (this.socket.active) this.syncRooms();
+      if (this.socket.active) this.joinRooms();
       else this.socket.connect();
     }, jitteredDelayMs);
   }
