@@ -1,4 +1,5 @@
 export * from "@/design-system/atoms";
+export { useFontScale } from "@/design-system/font-scale";
 export * from "@/design-system/fonts";
 export { KeyboardProvider } from "@/design-system/keyboard";
 export * from "@/design-system/layout";

@@ -1,4 +1,5 @@
 import { StyleSheet, useWindowDimensions } from "react-native";
+import { useFontScale } from "@/design-system/font-scale";
 import { SIZES, SPACING } from "@/design-system/tokens";
 
 const MIN_INLINE_WIDTH = 280;
@@ -30,6 +31,10 @@ export const layout = StyleSheet.create({
 
 /** Returns true when the text scale leaves no room for a label and its value on one line. */
 export function useIsStacked(): boolean {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < MIN_INLINE_WIDTH;
+  return useScaledWidth() < MIN_INLINE_WIDTH;
+}
+
+/** Returns the width of the column divided by the font scale. */
+export function useScaledWidth(): number {
+  return Math.min(useWindowDimensions().width, SIZES.column) / useFontScale();
 }

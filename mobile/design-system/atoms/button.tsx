@@ -4,7 +4,7 @@ import { Icon, type IconName } from "@/design-system/atoms/icon";
 import { Spinner } from "@/design-system/atoms/spinner";
 import { Text } from "@/design-system/atoms/text";
 import { type ControlState, Touchable } from "@/design-system/atoms/touchable";
-import { layout } from "@/design-system/layout";
+import { layout, useIsStacked } from "@/design-system/layout";
 import { type ContentColor, useThemedStyles } from "@/design-system/theme";
 import { type Palette, RADII, SIZES, SPACING } from "@/design-system/tokens";
 
@@ -23,10 +23,10 @@ type ButtonProps = ControlState & {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;
+  /** Omitted when large text needs its space. */
   icon?: IconName;
   /** A 44-high button for use inside a row, card or banner. */
   compact?: boolean;
-  "aria-label"?: string;
 };
 
 export function Button({
@@ -37,6 +37,7 @@ export function Button({
   ...controlProps
 }: ButtonProps): ReactElement {
   const styles = useThemedStyles(createStyles);
+  const isStacked = useIsStacked();
   const color = CONTENT_COLORS[variant];
   const isAlarm = variant === "alarm";
   const textVariant = compact ? "control" : "button";
@@ -49,7 +50,7 @@ export function Button({
       {controlProps.busy ? (
         <Spinner color={color} />
       ) : (
-        icon && <Icon name={icon} size={isAlarm ? 28 : 20} color={color} />
+        icon && !isStacked && <Icon name={icon} size={isAlarm ? 28 : 20} color={color} />
       )}
       <Text
         variant={isAlarm ? "heading" : textVariant}

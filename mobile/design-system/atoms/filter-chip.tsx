@@ -1,28 +1,21 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
-import { Icon, type IconName } from "@/design-system/atoms/icon";
+import { Icon } from "@/design-system/atoms/icon";
 import { Text } from "@/design-system/atoms/text";
-import { type ControlState, Touchable } from "@/design-system/atoms/touchable";
+import { Touchable } from "@/design-system/atoms/touchable";
 import { layout } from "@/design-system/layout";
 import { usePalette, useSurfaceColor } from "@/design-system/theme";
 import { RADII } from "@/design-system/tokens";
 
-type FilterChipProps = ControlState & {
+type FilterChipProps = {
   label: string;
   onPress: () => void;
   /** Inverts the chip. Its label should then name the applied value. */
   active?: boolean;
-  /** The trailing icon; an inactive chip defaults to a menu arrow. */
-  icon?: IconName;
   "aria-label"?: string;
 };
 
-export function FilterChip({
-  label,
-  active,
-  icon = active ? undefined : "menu-down",
-  ...controlProps
-}: FilterChipProps): ReactElement {
+export function FilterChip({ label, active, ...controlProps }: FilterChipProps): ReactElement {
   const palette = usePalette();
   const surfaceColor = useSurfaceColor();
   const color = active ? "inverse" : "text";
@@ -31,7 +24,7 @@ export function FilterChip({
       aria-label={label}
       style={[
         styles.chip,
-        icon && styles.withIcon,
+        !active && styles.withIcon,
         { backgroundColor: active ? palette.text : surfaceColor },
       ]}
       {...controlProps}
@@ -39,7 +32,7 @@ export function FilterChip({
       <Text variant="chip" color={color} numberOfLines={1} style={layout.shrink}>
         {label}
       </Text>
-      {icon && <Icon name={icon} size={18} color={color} />}
+      {!active && <Icon name="menu-down" size={18} color={color} />}
     </Touchable>
   );
 }

@@ -3,21 +3,15 @@ import { StyleSheet } from "react-native";
 import { AnimatedView, useReducedMotion } from "@/design-system/motion";
 import { TRANSITIONS } from "@/design-system/tokens";
 
-type LevelFillProps = { fraction: number; color: string; edgeColor?: string };
+type LevelFillProps = { fraction: number; color: string };
 
 /** Fills `fraction` (0 to 1) of its parent from the left. */
-export function LevelFill({ fraction, color, edgeColor }: LevelFillProps): ReactElement {
+export function LevelFill({ fraction, color }: LevelFillProps): ReactElement {
   const transition = useReducedMotion() ? undefined : TRANSITIONS.fill;
   const percent = convertToPercent(fraction);
-  const hasEdge = edgeColor !== undefined && percent > 0 && percent < 100;
   return (
     <AnimatedView
-      style={[
-        styles.fill,
-        { width: `${percent}%`, backgroundColor: color },
-        hasEdge && { borderRightWidth: 2, borderRightColor: edgeColor },
-        transition,
-      ]}
+      style={[styles.fill, { width: `${percent}%`, backgroundColor: color }, transition]}
     />
   );
 }

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from "react-native";
 import { LevelFill } from "@/design-system/atoms/level-fill";
 import { Stripes } from "@/design-system/atoms/stripes";
 import { type ControlState, Touchable } from "@/design-system/atoms/touchable";
+import { useIsStacked } from "@/design-system/layout";
 import {
   BackgroundContext,
   getBackground,
@@ -11,14 +12,16 @@ import {
 } from "@/design-system/theme";
 import type { Tone } from "@/design-system/tokens";
 
+type Level = { fraction: number; tone: Tone };
+
 export type SurfaceProps = ControlState & {
   tone?: Tone;
   striped?: boolean;
   /** Fills `fraction` (0 to 1) of the surface from the left. */
-  level?: { fraction: number; tone: Tone; hasEdge?: boolean };
+  level?: Level;
   onPress?: () => void;
   /** `role` and the ARIA props apply only together with `onPress`. */
-  role?: "button" | "switch" | "radio" | "checkbox";
+  role?: "button" | "switch" | "radio";
   "aria-label"?: string;
   "aria-checked"?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -47,13 +50,7 @@ export function Surface({
   const content = (
     <BackgroundContext value={isInset ? "page" : getBackground(fillTone)}>
       {striped && <Stripes />}
-      {level && (
-        <LevelFill
-          fraction={level.fraction}
-          color={palette.fill[level.tone]}
-          edgeColor={level.hasEdge ? palette.divider : undefined}
-        />
-      )}
+      {level && <SurfaceLevel {...level} />}
       {children}
     </BackgroundContext>
   );
@@ -66,4 +63,18 @@ export function Surface({
   );
 }
 
-const styles = StyleSheet.create({ surface: { overflow: "hidden" } });
+/** Large text spans the whole surface, so the fill becomes a bar that does not cut through it. */
+function SurfaceLevel({ fraction, tone }: Level): ReactElement {
+  const palette = usePalette();
+  if (!useIsStacked()) return <LevelFill fraction={fraction} color={palette.fill[tone]} />;
+  return (
+    <View style={[styles.levelBar, { backgroundColor: palette.track }]}>
+      <LevelFill fraction={fraction} color={palette.edge[tone]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  surface: { overflow: "hidden" },
+  levelBar: { position: "absolute", right: 0, bottom: 0, left: 0, height: 6 },
+});

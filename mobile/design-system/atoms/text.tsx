@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
-import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from "react-native";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { LINE_BREAKING } from "@/design-system/line-breaking";
 import { type ContentColor, useContentColor } from "@/design-system/theme";
-import { MAX_FONT_SCALES, TEXT_STYLES, type TextVariant } from "@/design-system/typography";
+import { TEXT_VARIANTS, type TextVariant } from "@/design-system/typography";
 
 export type TextProps = NativeTextProps & {
   variant?: TextVariant;
@@ -9,6 +10,8 @@ export type TextProps = NativeTextProps & {
   align?: "left" | "center" | "right";
   headingLevel?: 1 | 2 | 3;
 };
+
+const PARAGRAPH_VARIANTS = new Set<TextVariant>(["body", "bodyMedium", "caption"]);
 
 export function Text({
   variant = "body",
@@ -19,15 +22,20 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const contentColor = useContentColor(color);
+  const lineBreaking = LINE_BREAKING[PARAGRAPH_VARIANTS.has(variant) ? "paragraph" : "balanced"];
   return (
     <NativeText
+      {...lineBreaking}
       role={headingLevel ? "heading" : undefined}
       aria-level={headingLevel}
-      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[styles[variant], { color: contentColor, textAlign: align }, style]}
+      maxFontSizeMultiplier={TEXT_VARIANTS[variant].maxFontSizeMultiplier}
+      style={[
+        TEXT_VARIANTS[variant].style,
+        lineBreaking.style,
+        { color: contentColor, textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
 }
-
-const styles = StyleSheet.create(TEXT_STYLES);

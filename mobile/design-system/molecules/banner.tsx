@@ -1,6 +1,8 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Button, Icon, type IconName, Surface, Text, useAnnouncement } from "@/design-system/atoms";
+import { useFontScale } from "@/design-system/font-scale";
+import { layout, useIsStacked } from "@/design-system/layout";
 import { getToneContentColor } from "@/design-system/theme";
 import { RADII, SIZES, SPACING, type Tone } from "@/design-system/tokens";
 
@@ -12,6 +14,7 @@ type BannerProps = {
   /** Truncates a message of unbounded length, which `onPress` then shows in full. */
   maxMessageLines?: number;
   detail?: string;
+  /** Omitted when large text needs its space. */
   icon?: IconName;
   /** Screen readers speak the message when it appears. Red banners do so by default. */
   announce?: boolean;
@@ -37,13 +40,16 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const color = getToneContentColor(tone);
+  const isStacked = useIsStacked();
+  const fontScale = useFontScale();
+  const lineLimit = maxMessageLines && Math.ceil(maxMessageLines * fontScale);
   useAnnouncement(announce ? message : undefined);
   return (
-    <Surface tone={tone} onPress={onPress} style={styles.banner}>
-      <Icon name={icon} size={22} color={color} />
+    <Surface tone={tone} onPress={onPress} style={[styles.banner, isStacked && layout.row]}>
+      {!isStacked && <Icon name={icon} size={22} color={color} />}
       <View style={styles.content}>
         <View role={announce ? "alert" : undefined}>
-          <Text variant="control" color={color} numberOfLines={maxMessageLines}>
+          <Text variant="control" color={color} numberOfLines={lineLimit}>
             {message}
           </Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}

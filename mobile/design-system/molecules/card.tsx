@@ -5,7 +5,7 @@ import { layout } from "@/design-system/layout";
 import { usePalette } from "@/design-system/theme";
 import { RADII, SPACING, type Tone } from "@/design-system/tokens";
 
-type CardProps = SurfaceProps & {
+type CardProps = Pick<SurfaceProps, "tone" | "striped" | "style" | "children"> & {
   title?: string;
   /** A badge or switch opposite the title. */
   trailing?: ReactNode;

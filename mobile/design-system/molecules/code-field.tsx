@@ -3,7 +3,7 @@ import { type KeyboardTypeOptions, Platform, type TextInput } from "react-native
 import { applyCodeMask } from "@/design-system/molecules/code-mask";
 import { TextField, type TextFieldProps } from "@/design-system/molecules/text-field";
 import { useMaskedEditing } from "@/design-system/molecules/use-masked-editing";
-import { CODE_INPUT_TEXT_STYLE, MAX_FONT_SCALES } from "@/design-system/typography";
+import { CODE_INPUT_PROPS } from "@/design-system/typography";
 
 type CodeFieldProps = Omit<TextFieldProps, "value" | "onChangeText" | "maxLength"> & {
   /** For example "XXXX XXXX" for letters and digits, or "999 999" for digits. */
@@ -52,8 +52,7 @@ export function CodeField({
       autoCorrect={false}
       spellCheck={false}
       placeholder={pattern.replace(/[X9]/g, "·")}
-      maxFontSizeMultiplier={MAX_FONT_SCALES.code}
-      style={CODE_INPUT_TEXT_STYLE}
+      {...CODE_INPUT_PROPS}
       {...fieldProps}
     />
   );

@@ -1,5 +1,6 @@
 import { Children, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useFontScale } from "@/design-system/font-scale";
 import { SPACING } from "@/design-system/tokens";
 
 type ColumnsProps = {
@@ -10,7 +11,7 @@ type ColumnsProps = {
 
 /** Lays out children, such as two buttons, in equal columns that wrap when the text is large. */
 export function Columns({ minColumnWidth = 130, children }: ColumnsProps): ReactElement {
-  const flexBasis = minColumnWidth * useWindowDimensions().fontScale;
+  const flexBasis = minColumnWidth * useFontScale();
   return (
     <View style={styles.columns}>
       {Children.map(children, (child) =>

@@ -16,7 +16,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
           {title}
         </Text>
         {message ? <Text color="muted">{message}</Text> : null}
-        {children}
+        {children ? <View style={styles.actions}>{children}</View> : null}
       </Surface>
       <View style={styles.bottomSpacer} />
     </View>
@@ -25,6 +25,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1 },
+  actions: { gap: SPACING.gap, paddingTop: SPACING.small },
   topSpacer: { flexGrow: 1 },
   bottomSpacer: { flexGrow: 3 },
   card: { gap: SPACING.gap, paddingHorizontal: 22, paddingVertical: 28, borderRadius: RADII.hero },

@@ -27,7 +27,7 @@ export type RefreshProps = Partial<Pick<RefreshControlProps, "onRefresh" | "refr
 type FooterProps = { children: ReactNode; onFooterHeightChange?: (height: number) => void };
 
 /** A taller footer scrolls, so that large text and the keyboard never hide the whole body. */
-const MAX_FOOTER_HEIGHT_RATIO = 0.42;
+const MAX_FOOTER_HEIGHT_RATIOS = { keyboardOpen: 0.42, keyboardClosed: 0.62 };
 
 export function FrameLayout({
   header,
@@ -81,7 +81,9 @@ function Footer({ onFooterHeightChange, children }: FooterProps): ReactElement {
   const palette = usePalette();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
-  const maxHeight = (useWindowDimensions().height - keyboardHeight) * MAX_FOOTER_HEIGHT_RATIO;
+  const maxHeightRatio =
+    MAX_FOOTER_HEIGHT_RATIOS[keyboardHeight > 0 ? "keyboardOpen" : "keyboardClosed"];
+  const maxHeight = (useWindowDimensions().height - keyboardHeight) * maxHeightRatio;
   return (
     <KeyboardStickyView offset={{ opened: insets.bottom }}>
       <ScrollView

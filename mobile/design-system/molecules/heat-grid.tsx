@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/design-system/atoms";
 import { layout } from "@/design-system/layout";
 import { usePalette, useSurfaceColor } from "@/design-system/theme";
-import { SPACING, type Tone } from "@/design-system/tokens";
+import { SPACING } from "@/design-system/tokens";
 
 /** A null level leaves the cell blank, for example for an hour in the future. */
 export type HeatGridCell = { key: string | number; level: 0 | 1 | 2 | null };
@@ -16,12 +16,11 @@ type HeatGridProps = {
   rows: readonly HeatGridRow[];
   /** Spread evenly below the cells. */
   axisLabels: readonly string[];
-  tone?: Tone;
 };
 
-export function HeatGrid({ label, rows, axisLabels, tone = "sand" }: HeatGridProps): ReactElement {
+export function HeatGrid({ label, rows, axisLabels }: HeatGridProps): ReactElement {
   const palette = usePalette();
-  const levelColors = [useSurfaceColor(), palette.fill[tone], palette.edge[tone]];
+  const levelColors = [useSurfaceColor(), palette.fill.sand, palette.edge.sand];
   return (
     <View accessible role="img" aria-label={label} style={styles.grid}>
       <View>

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   Figure,
   type FigureVariant,
@@ -9,11 +9,11 @@ import {
   type SurfaceProps,
   Text,
 } from "@/design-system/atoms";
-import { layout } from "@/design-system/layout";
+import { layout, useIsStacked, useScaledWidth } from "@/design-system/layout";
 import { getToneContentColor, usePalette } from "@/design-system/theme";
 import { RADII, SPACING } from "@/design-system/tokens";
 
-type HeroCardProps = SurfaceProps & {
+type HeroCardProps = Pick<SurfaceProps, "tone" | "striped" | "level" | "children"> & {
   label: string;
   icon?: IconName;
   value: string | number;
@@ -32,14 +32,14 @@ export function HeroCard({
   unit,
   valueVariant,
   trailing,
-  style,
   children,
   ...surfaceProps
 }: HeroCardProps): ReactElement {
   const palette = usePalette();
   const { tone = "quiet", level } = surfaceProps;
-  const { width, fontScale } = useWindowDimensions();
-  const fittingVariant = trailing ? getSharedLineVariant(width / fontScale) : "hero";
+  const scaledWidth = useScaledWidth();
+  const isStacked = useIsStacked();
+  const fittingVariant = trailing && !isStacked ? getSharedLineVariant(scaledWidth) : "hero";
   const labelProps = {
     variant: "label",
     color: getToneContentColor(tone),
@@ -47,7 +47,7 @@ export function HeroCard({
   } as const;
   const alarmStyle = tone === "red" && { borderWidth: 1.5, borderColor: palette.edge.red };
   return (
-    <Surface style={[styles.card, alarmStyle, style]} {...surfaceProps}>
+    <Surface style={[styles.card, alarmStyle]} {...surfaceProps}>
       <View style={layout.spread}>
         <View style={[layout.shrink, icon && styles.spaced]}>
           {icon ? (

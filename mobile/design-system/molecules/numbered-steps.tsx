@@ -2,16 +2,16 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Surface, Text } from "@/design-system/atoms";
 import { layout } from "@/design-system/layout";
-import { SPACING, type Tone } from "@/design-system/tokens";
+import { SPACING } from "@/design-system/tokens";
 
-type NumberedStepsProps = { steps: readonly string[]; tone?: Tone };
+type NumberedStepsProps = { steps: readonly string[] };
 
-export function NumberedSteps({ steps, tone = "teal" }: NumberedStepsProps): ReactElement {
+export function NumberedSteps({ steps }: NumberedStepsProps): ReactElement {
   return (
     <View role="list" style={layout.stack}>
       {steps.map((step, index) => (
         <View key={step} accessible role="listitem" style={layout.row}>
-          <Surface tone={tone} style={styles.number}>
+          <Surface tone="teal" style={styles.number}>
             <Text variant="chip" align="center">
               {index + 1}
             </Text>

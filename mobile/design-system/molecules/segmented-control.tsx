@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, Touchable } from "@/design-system/atoms";
+import { useIsStacked } from "@/design-system/layout";
 import { usePalette, useSurfaceColor } from "@/design-system/theme";
 import { RADII, SPACING } from "@/design-system/tokens";
 
@@ -21,8 +22,13 @@ export function SegmentedControl<Value extends string | number>({
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = usePalette();
   const backgroundColor = useSurfaceColor();
+  const flexDirection = useIsStacked() && options.length > 2 ? "column" : "row";
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.group, { backgroundColor }]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, { backgroundColor, flexDirection }]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -45,12 +51,7 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  group: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    padding: SPACING.tight,
-    borderRadius: RADII.row,
-  },
+  group: { padding: SPACING.tight, borderRadius: RADII.row },
   segment: {
     flexGrow: 1,
     flexShrink: 1,

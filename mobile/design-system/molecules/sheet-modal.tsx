@@ -5,6 +5,7 @@ import { IconButton, Text } from "@/design-system/atoms";
 import { KeyboardAvoidingView } from "@/design-system/keyboard";
 import { layout } from "@/design-system/layout";
 import { SheetHostContext } from "@/design-system/molecules/sheet-host";
+import { SheetPanel } from "@/design-system/molecules/sheet-panel";
 import { useReducedMotion } from "@/design-system/motion";
 import { BackgroundContext, useThemedStyles } from "@/design-system/theme";
 import { type Palette, RADII, SIZES, SPACING } from "@/design-system/tokens";
@@ -38,6 +39,7 @@ export function SheetModal({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
       animationType={animationType}
       aria-label={title}
       onRequestClose={onClose}
@@ -54,20 +56,22 @@ export function SheetModal({
         style={[styles.container, { paddingTop: insets.top + SPACING.hero }]}
       >
         <View style={[layout.column, styles.banner]}>{banner}</View>
-        <View
-          onAccessibilityEscape={onClose}
-          style={[styles.panel, { paddingBottom: insets.bottom }]}
-        >
-          <BackgroundContext value="page">
-            <View style={[layout.row, styles.header]}>
-              <Text variant="heading" headingLevel={1} numberOfLines={3} style={layout.fill}>
-                {title}
-              </Text>
-              <IconButton icon="close" label={closeLabel} onPress={onClose} />
-            </View>
+        <BackgroundContext value="page">
+          <SheetPanel
+            onClose={onClose}
+            style={[styles.panel, { paddingBottom: insets.bottom }]}
+            header={
+              <View style={[layout.row, styles.header]}>
+                <Text variant="heading" headingLevel={1} numberOfLines={3} style={layout.fill}>
+                  {title}
+                </Text>
+                <IconButton icon="close" label={closeLabel} onPress={onClose} />
+              </View>
+            }
+          >
             {children}
-          </BackgroundContext>
-        </View>
+          </SheetPanel>
+        </BackgroundContext>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -3,7 +3,7 @@ import { ScrollView } from "react-native";
 import { layout } from "@/design-system/layout";
 import { SheetModal, type SheetProps } from "@/design-system/molecules/sheet-modal";
 
-/** A bottom sheet with a scrolling body. iOS presents a second sheet only if nested in the first. */
+/** A bottom sheet with a scrolling body. Never nest sheets: iOS freezes when two close together. */
 export function Sheet({ children, ...modalProps }: SheetProps): ReactElement {
   return (
     <SheetModal {...modalProps}>

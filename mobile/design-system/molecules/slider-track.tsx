@@ -2,20 +2,20 @@ import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewStyle } from "react-native";
 import { convertToPercent, LevelFill } from "@/design-system/atoms";
 import { usePalette, useThemedStyles } from "@/design-system/theme";
-import { type Palette, RADII, SIZES, type Tone } from "@/design-system/tokens";
+import { type Palette, RADII, SIZES } from "@/design-system/tokens";
 
-type SliderTrackProps = { thumbFraction: number; fillFraction: number; tone: Tone };
+type SliderTrackProps = { thumbFraction: number; fillFraction: number };
 
 export const THUMB_SIZE = 30;
 
 /** Drawn below the transparent native slider, whose fill cannot differ from its thumb. */
-export function SliderTrack({ thumbFraction, fillFraction, tone }: SliderTrackProps): ReactElement {
+export function SliderTrack({ thumbFraction, fillFraction }: SliderTrackProps): ReactElement {
   const palette = usePalette();
   const styles = useThemedStyles(createStyles);
   return (
     <View aria-hidden style={styles.container}>
       <View style={styles.track}>
-        <LevelFill fraction={fillFraction} color={palette.edge[tone]} />
+        <LevelFill fraction={fillFraction} color={palette.edge.green} />
       </View>
       <View style={[styles.thumb, { left: `${convertToPercent(thumbFraction)}%` }]} />
     </View>

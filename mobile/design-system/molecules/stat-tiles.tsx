@@ -13,9 +13,10 @@ type StatTilesProps = {
   minTileWidth?: number;
 };
 
-const LONG_VALUE_LENGTH = 7;
+const LONG_VALUE_LENGTH = 6;
 
 export function StatTiles({ stats, minTileWidth = 106 }: StatTilesProps): ReactElement {
+  const hasLongValue = stats.some(({ value }) => String(value).length > LONG_VALUE_LENGTH);
   return (
     <Columns minColumnWidth={minTileWidth}>
       {stats.map(({ label, ...figureProps }) => (
@@ -24,10 +25,7 @@ export function StatTiles({ stats, minTileWidth = 106 }: StatTilesProps): ReactE
             <Text variant="monoLabel" color="muted">
               {label}
             </Text>
-            <Figure
-              variant={String(figureProps.value).length > LONG_VALUE_LENGTH ? "button" : "heading"}
-              {...figureProps}
-            />
+            <Figure variant={hasLongValue ? "button" : "heading"} {...figureProps} />
           </View>
         </Surface>
       ))}
@@ -37,5 +35,5 @@ export function StatTiles({ stats, minTileWidth = 106 }: StatTilesProps): ReactE
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: 12, paddingRight: SPACING.small, borderRadius: RADII.row },
-  content: { flexGrow: 1, justifyContent: "space-between", gap: 2 },
+  content: { gap: 2 },
 });

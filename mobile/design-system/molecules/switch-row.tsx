@@ -3,7 +3,7 @@ import { type SwitchValueProps, ToggleTrack } from "@/design-system/atoms";
 import { ListRow, type ListRowProps } from "@/design-system/molecules/list-row";
 
 type SwitchRowProps = SwitchValueProps &
-  Pick<ListRowProps, "title" | "subline" | "description" | "icon" | "iconTone" | "aria-label">;
+  Pick<ListRowProps, "title" | "description" | "icon" | "iconTone">;
 
 /** The whole row is the switch. */
 export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): ReactElement {

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useId, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { useFontScale } from "@/design-system/font-scale";
 import { Field, type FieldTextProps } from "@/design-system/molecules/field";
 import { usePalette, useThemeName } from "@/design-system/theme";
 import { SPACING } from "@/design-system/tokens";
@@ -7,6 +8,8 @@ import { INPUT_TEXT_STYLE } from "@/design-system/typography";
 
 export type TextFieldProps = FieldTextProps &
   TextInputProps & { trailing?: ReactNode; ref?: Ref<TextInput> };
+
+const MULTILINE_HEIGHT = 96;
 
 export function TextField({
   label,
@@ -20,6 +23,7 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const palette = usePalette();
   const themeName = useThemeName();
+  const fontScale = useFontScale();
   const messageId = useId();
   const [isFocused, setIsFocused] = useState(false);
 
@@ -43,7 +47,7 @@ export function TextField({
         }}
         style={[
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * fontScale }],
           { color: palette.text },
           style,
         ]}
@@ -67,5 +71,5 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     outlineWidth: 0,
   },
-  multiline: { minHeight: 96, paddingTop: SPACING.row, textAlignVertical: "top" },
+  multiline: { paddingTop: SPACING.row, textAlignVertical: "top" },
 });
