@@ -20,8 +20,8 @@ export function Countdown({
 }: CountdownProps): ReactElement {
   return (
     <View style={styles.countdown}>
-      <View accessible role="timer" style={layout.row}>
-        <Text variant={labelVariant} style={layout.fill}>
+      <View accessible role="timer" style={layout.spread}>
+        <Text variant={labelVariant} style={layout.shrink}>
           {label}
         </Text>
         <Text variant="countdown">{formatCountdown(remainingMs)}</Text>

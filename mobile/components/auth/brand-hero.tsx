@@ -1,7 +1,17 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import { Columns, Icon, Logo, layout, RADII, SPACING, Surface, Text } from "@/design-system";
+import {
+  Columns,
+  Icon,
+  Logo,
+  layout,
+  RADII,
+  SPACING,
+  Surface,
+  Text,
+  useFontScale,
+} from "@/design-system";
 
 const FEATURES = [
   { name: "security", icon: "shield-check", tone: "green" },
@@ -11,13 +21,15 @@ const FEATURES = [
 
 /** On a smaller screen the tiles would push the form out of view. */
 const MIN_SIZE_FOR_TILES = { width: 360, height: 780 };
+const MIN_NAME_WIDTH = 200;
 
 export function BrandHero(): ReactElement {
   const { t } = useTranslation();
+  const flexBasis = MIN_NAME_WIDTH * useFontScale();
   return (
     <View style={[layout.row, styles.brand]}>
       <Logo size={64} />
-      <View style={styles.name}>
+      <View style={[styles.name, { flexBasis }]}>
         <Text variant="figureLarge" headingLevel={1}>
           {t("common.appName")}
         </Text>
@@ -31,7 +43,8 @@ export function BrandHero(): ReactElement {
 
 export function FeatureTiles(): ReactElement | null {
   const { t } = useTranslation();
-  const { width, height, fontScale } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const hasRoom =
     width / fontScale >= MIN_SIZE_FOR_TILES.width &&
     height / fontScale >= MIN_SIZE_FOR_TILES.height;
@@ -51,7 +64,7 @@ export function FeatureTiles(): ReactElement | null {
 
 const styles = StyleSheet.create({
   brand: { flexWrap: "wrap", gap: SPACING.row, paddingVertical: SPACING.row },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  name: { flexGrow: 1, flexShrink: 1 },
   tile: {
     flexGrow: 1,
     gap: SPACING.hero,

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
-import { FilterChip } from "@/design-system";
+import { View } from "react-native";
+import { FilterChip, useFontScale } from "@/design-system";
 import type { HistorySelection } from "@/domain/history-selection";
 
 type HistoryChipProps = {
@@ -11,10 +11,13 @@ type HistoryChipProps = {
   onPress: () => void;
 };
 
+const MAX_WIDTH = 176;
+
 export function HistoryChip({ name, valueLabel, onPress }: HistoryChipProps): ReactElement {
   const { t } = useTranslation();
+  const maxWidth = MAX_WIDTH * useFontScale();
   return (
-    <View style={styles.chip}>
+    <View style={{ maxWidth }}>
       <FilterChip
         active={valueLabel !== undefined}
         label={valueLabel ?? t(`history.filters.${name}.chip`)}
@@ -27,5 +30,3 @@ export function HistoryChip({ name, valueLabel, onPress }: HistoryChipProps): Re
     </View>
   );
 }
-
-const styles = StyleSheet.create({ chip: { maxWidth: 176 } });

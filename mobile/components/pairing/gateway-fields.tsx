@@ -6,7 +6,7 @@ import { useWindowDimensions } from "react-native";
 import { FormCodeField, useBoundField } from "@/components/form/form-fields";
 import { GatewaySteps } from "@/components/pairing/gateway-steps";
 import { SERIAL_PATTERN } from "@/components/sensors/serial-pattern";
-import { Banner, Card, SegmentedControl } from "@/design-system";
+import { Banner, Card, SegmentedControl, useFontScale } from "@/design-system";
 
 type GatewayFieldsProps = {
   form: UseFormReturn<RouteInput<"POST /homes/:homeId/gateway">>;
@@ -27,7 +27,8 @@ export function GatewayFields({
   const { t } = useTranslation();
   const typeField = useBoundField({ control: form.control, name: "type" });
   const type = form.watch("type");
-  const { height, fontScale } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const fontScale = useFontScale();
   const showsLabel = !isReadOnly || height / fontScale >= MIN_HEIGHT_FOR_BOTH_CARDS;
   return (
     <>

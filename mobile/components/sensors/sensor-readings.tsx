@@ -32,7 +32,7 @@ export function SensorReadings({ sensor, timeFormat, nowMs }: SensorReadingsProp
       <HeroCard
         label={t("devices.sensor.battery")}
         striped={!isReachable}
-        level={isReachable && level ? { ...level, hasEdge: true } : undefined}
+        level={isReachable ? level : undefined}
         {...figure}
       >
         <View>
