@@ -34,11 +34,12 @@ export function getProtection(home: HomeSummary, nowMs: number): Protection {
   return home.guardingSensorCount > 0 ? "guarding" : "unguarded";
 }
 
-export function toHomeSummary({ home, gateway, sensors }: Dashboard): HomeSummary {
+export function toHomeSummary({ home, gateway, sensors, alerts }: Dashboard): HomeSummary {
   return {
     ...home,
     ...summarizeGateway(gateway),
     guardingSensorCount: sensors.filter(isSensorGuarding).length,
+    hasUnreviewedAlerts: alerts.length > 0,
   };
 }
 

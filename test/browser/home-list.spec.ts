@@ -1,6 +1,6 @@
+import { HOUR_MS } from "@sillwatch/contract";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-
-const OFFLINE_BAR = /^Offline — last updated \d\d:\d\d$/;
+import { getButton, OFFLINE_BAR } from "./helpers";
 
 test("the list follows a home's arm state live", async ({ page, server, openApp }) => {
   const { home, owner } = await createHome(server);
@@ -49,4 +49,23 @@ test("a proxy's HTML 401 shows the offline bar and keeps the session", async ({
 
   await expect(page.getByText(OFFLINE_BAR)).toBeVisible();
   await expect(page.getByText("Apartment")).toBeVisible();
+});
+
+test("a home shows an inactivity alert until someone reviews it", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { home, owner } = await createHome(server, {
+    sensor: { watchOver: true, watchOverHours: 1 },
+  });
+  await openApp(owner);
+  await expect(getButton(page, /^Apartment/)).toContainText("Gateway online");
+
+  await server.jumpTime(2 * HOUR_MS);
+  await expect(getButton(page, /^Apartment/)).toContainText("Alerts to review");
+  const [alert] = await home.getEvents("inactivity");
+  await owner.call("POST /alerts/:alertId/review", { alertId: alert.id });
+
+  await expect(getButton(page, /^Apartment/)).not.toContainText("Alerts to review");
 });

@@ -113,13 +113,17 @@ test("a password reset that waited too long asks for the current password", asyn
   await expect(getField(page, "Current password")).toHaveAccessibleDescription(/sign in again/);
 });
 
-test("a resent code confirms the address", async ({ page, server, openApp }) => {
+test("once the sign-up's code has expired, confirming starts with a new one", async ({
+  page,
+  server,
+  openApp,
+}) => {
   const user = await signUp(server);
   server.clock.advance(11 * MINUTE_MS);
   await openApp(user, { path: "account" });
   await page.getByRole("button", { name: "Confirm your e-mail address" }).click();
-  await getButton(page, "Send a new code").click();
-  await expect(page.getByText("A new code is on its way")).toBeVisible();
+  await getButton(page, "Send me a code").click();
+  await expect(page.getByRole("heading", { name: "Check your e-mail" })).toBeVisible();
   await expectAccessible(page);
 
   await getField(page, "Code").fill(await readMailedCode(server, user.email));

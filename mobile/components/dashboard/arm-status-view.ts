@@ -28,7 +28,11 @@ export function getArmStatusView(home: HomeSummary, context: ArmStatusContext): 
   const valueKey: TextKey = `homes.armState.${home.armState}`;
   switch (getProtection(home, context.nowMs)) {
     case "alarm":
-      return { valueKey, tone: "red", details: getStateDetails(home, context) };
+      return {
+        valueKey: "dashboard.arm.alarm",
+        tone: "red",
+        details: context.isLive ? [] : [{ key: "dashboard.arm.lastKnown" }],
+      };
     case "entryDelay":
       return {
         valueKey,

@@ -3,7 +3,7 @@ import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { getHomeCardView } from "@/components/homes/home-card-view";
-import { Icon, IconText, layout, RADII, SPACING, Surface, Text } from "@/design-system";
+import { Badge, Icon, IconText, layout, RADII, SPACING, Surface, Text } from "@/design-system";
 import type { Protection } from "@/domain/protection";
 
 type HomeCardProps = {
@@ -39,6 +39,11 @@ export const HomeCard = memo(function HomeCard({
         >
           {t(view.gatewayKey)}
         </IconText>
+        {home.hasUnreviewedAlerts && protection !== "alarm" && (
+          <View style={layout.wrap}>
+            <Badge tone="red" icon="alert-circle" label={t("homes.unreviewedAlerts")} />
+          </View>
+        )}
       </View>
       <Icon name="chevron-right" size={24} />
     </Surface>

@@ -1,4 +1,4 @@
-import type { HomeSummary } from "@sillwatch/contract";
+import { type HomeSummary, isAlert } from "@sillwatch/contract";
 import type { RealtimeMessage } from "@/domain/ports/Realtime";
 import { summarizeGateway } from "@/domain/protection";
 
@@ -12,6 +12,11 @@ export function patchHomes(
       return updateHome(homes, payload.id, payload);
     case "gateway:status":
       return updateHome(homes, payload.homeId, summarizeGateway(payload));
+    case "event:new":
+    case "event:update":
+      return isAlert(payload) && payload.reviewedAt === null
+        ? updateHome(homes, payload.homeId, { hasUnreviewedAlerts: true })
+        : homes;
     case "home:removed":
       return homes.filter((home) => home.id !== payload.homeId);
     default:

@@ -45,6 +45,7 @@ export const auth = {
   },
   verify: {
     title: "Confirm e-mail",
+    request: "Send me a code",
     submit: "Confirm address",
     linkHeading: "Ready to confirm",
     reason: "Alerts go by e-mail only to a confirmed address.",

@@ -4,6 +4,7 @@ export const dashboard = {
     title: "Security",
     toggle: "Arm",
     disarm: "Disarm",
+    alarm: "Alarm",
     pending: "Pending",
     failed: "Failed",
     since: "Since {{time}}",

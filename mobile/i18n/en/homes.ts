@@ -5,6 +5,7 @@ export const homes = {
   emptyTitle: "Add a home or accept an invitation",
   emptyMessage: "Have the gateway and its label at hand, or the code from your invitation e-mail.",
   removed: "That home is no longer in your list",
+  unreviewedAlerts: "Alerts to review",
   armState: { armed: "Armed", disarmed: "Disarmed" },
   status: {
     alarm: "Alarm sounding",

@@ -48,6 +48,7 @@ export const auth: Translation<"auth"> = {
   },
   verify: {
     title: "アドレスの確認",
+    request: "確認コードを送る",
     submit: "アドレスを確認",
     linkHeading: "あと一歩で完了です",
     reason: "アラートのメールは、確認済みのアドレスにだけ届きます。",

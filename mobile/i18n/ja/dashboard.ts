@@ -6,6 +6,7 @@ export const dashboard: Translation<"dashboard"> = {
     title: "セキュリティ",
     toggle: "警戒",
     disarm: "解除する",
+    alarm: "警報発生",
     pending: "反映待ち",
     failed: "失敗",
     since: "{{time}}から",

@@ -7,6 +7,7 @@ export const homes: Translation<"homes"> = {
   emptyTitle: "ホームを追加するか、招待を受けましょう",
   emptyMessage: "ゲートウェイとそのラベル、または招待メールに記載のコードをご用意ください。",
   removed: "このホームは一覧からなくなりました",
+  unreviewedAlerts: "未確認のアラートあり",
   armState: { armed: "警戒中", disarmed: "解除中" },
   status: {
     alarm: "警報が鳴っています",
