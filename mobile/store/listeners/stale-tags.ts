@@ -31,8 +31,8 @@ export function getStaleTags({ name, payload }: RealtimeMessage, state: RootStat
     case "event:new":
       return [...getEventTags(payload), ...(mayClockBeAhead(payload, state) ? [HOMES_TAG] : [])];
     case "event:update":
-      // The dashboard holds only the newest unreviewed alerts, so a review can reveal older ones.
-      return [...getEventTags(payload), { type: "Dashboard", id: payload.homeId }];
+      // Only the server knows which older alerts remain unreviewed after a review.
+      return [...getEventTags(payload), HOMES_TAG, { type: "Dashboard", id: payload.homeId }];
     default:
       return [];
   }
