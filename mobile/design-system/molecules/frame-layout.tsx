@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { type ReactElement, type ReactNode, useContext } from "react";
 import {
   RefreshControl,
   type RefreshControlProps,
@@ -11,6 +11,8 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { KeyboardStickyView, useKeyboardHeight } from "@/design-system/keyboard";
 import { layout } from "@/design-system/layout";
+import { getInertProps } from "@/design-system/molecules/inert";
+import { SheetHostContext } from "@/design-system/molecules/sheet-host";
 import { usePalette } from "@/design-system/theme";
 import { SPACING } from "@/design-system/tokens";
 
@@ -37,6 +39,7 @@ export function FrameLayout({
   children,
 }: FrameLayoutProps & FooterProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const { isFocused } = useContext(SheetHostContext);
   const pageStyle = {
     backgroundColor: usePalette().page,
     paddingTop: insets.top,
@@ -45,7 +48,7 @@ export function FrameLayout({
     paddingBottom: hasTabBar ? 0 : insets.bottom,
   };
   return (
-    <View role="main" style={[layout.fill, pageStyle]}>
+    <View role="main" style={[layout.fill, pageStyle]} {...getInertProps(!isFocused)}>
       <View style={[layout.column, styles.header]}>{header}</View>
       {children}
       {footer ? <Footer onFooterHeightChange={onFooterHeightChange}>{footer}</Footer> : null}

@@ -12,6 +12,9 @@ export type ListFrameProps<Item> = FrameLayoutProps &
   RefreshProps &
   Omit<FlatListProps<Item>, keyof RefreshProps> & { ref?: Ref<FlatList<Item>> };
 
+/** In viewport heights. FlatList's default of 21 would mount about 200 rows. */
+const WINDOW_SIZE = 5;
+
 /** A screen whose body is a virtualised list. Other props go to the FlatList. */
 export function ListFrame<Item>({
   header,
@@ -24,7 +27,12 @@ export function ListFrame<Item>({
   const scrollProps = useBodyScrollProps({ onRefresh, refreshing });
   return (
     <FrameLayout header={header} footer={footer} hasTabBar={hasTabBar}>
-      <FlatList {...scrollProps} ItemSeparatorComponent={ListSeparator} {...listProps} />
+      <FlatList
+        {...scrollProps}
+        ItemSeparatorComponent={ListSeparator}
+        windowSize={WINDOW_SIZE}
+        {...listProps}
+      />
     </FrameLayout>
   );
 }
