@@ -10,7 +10,7 @@ import {
   usePalette,
   useSurfaceColor,
 } from "@/design-system/theme";
-import type { Tone } from "@/design-system/tokens";
+import { RADII, SPACING, type Tone } from "@/design-system/tokens";
 
 type Level = { fraction: number; tone: Tone };
 
@@ -76,5 +76,13 @@ function SurfaceLevel({ fraction, tone }: Level): ReactElement {
 
 const styles = StyleSheet.create({
   surface: { overflow: "hidden" },
-  levelBar: { position: "absolute", right: 0, bottom: 0, left: 0, height: 6 },
+  levelBar: {
+    position: "absolute",
+    right: SPACING.row,
+    bottom: 6,
+    left: SPACING.row,
+    height: 4,
+    overflow: "hidden",
+    borderRadius: RADII.pill,
+  },
 });

@@ -5,12 +5,13 @@ import {
   type FigureVariant,
   type IconName,
   IconText,
+  ProgressBar,
   Surface,
   type SurfaceProps,
   Text,
 } from "@/design-system/atoms";
 import { layout, useIsStacked, useScaledWidth } from "@/design-system/layout";
-import { getToneContentColor, usePalette } from "@/design-system/theme";
+import { getBackground, getToneContentColor, usePalette } from "@/design-system/theme";
 import { RADII, SPACING } from "@/design-system/tokens";
 
 type HeroCardProps = Pick<SurfaceProps, "tone" | "striped" | "level" | "children"> & {
@@ -33,21 +34,29 @@ export function HeroCard({
   valueVariant,
   trailing,
   children,
-  ...surfaceProps
+  tone,
+  striped,
+  level,
 }: HeroCardProps): ReactElement {
   const palette = usePalette();
-  const { tone = "quiet", level } = surfaceProps;
+  // The edge of a saturated fill would cut through the text, so such a level becomes a bar.
+  const barLevel = getBackground(level?.tone) === "fill" ? level : undefined;
   const scaledWidth = useScaledWidth();
   const isStacked = useIsStacked();
   const fittingVariant = trailing && !isStacked ? getSharedLineVariant(scaledWidth) : "hero";
   const labelProps = {
     variant: "label",
-    color: getToneContentColor(tone),
+    color: getToneContentColor(tone ?? "quiet"),
     headingLevel: 2,
   } as const;
   const alarmStyle = tone === "red" && { borderWidth: 1.5, borderColor: palette.edge.red };
   return (
-    <Surface style={[styles.card, alarmStyle]} {...surfaceProps}>
+    <Surface
+      style={[styles.card, alarmStyle]}
+      tone={barLevel?.tone ?? tone}
+      striped={striped}
+      level={barLevel ? undefined : level}
+    >
       <View style={layout.spread}>
         <View style={[layout.shrink, icon && styles.spaced]}>
           {icon ? (
@@ -65,6 +74,7 @@ export function HeroCard({
         </View>
         {trailing}
       </View>
+      {barLevel && <ProgressBar label={label} {...barLevel} />}
       {children}
     </Surface>
   );
