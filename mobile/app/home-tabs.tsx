@@ -7,6 +7,7 @@ import { MembersScreen } from "@/screens/members-screen";
 import { HomeTabBar } from "@/screens/navigation/home-tab-bar";
 import type { ScreenProps, TabParams } from "@/screens/navigation/params";
 import { SettingsScreen } from "@/screens/settings-screen";
+import { ScreenSheetHost } from "@/screens/shell/screen-sheet-host";
 
 const Tabs = createBottomTabNavigator<TabParams>();
 
@@ -17,6 +18,7 @@ export function HomeTabs({ route }: ScreenProps<"HomeTabs">): ReactElement {
     <Tabs.Navigator
       key={homeId}
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <ScreenSheetHost>{children}</ScreenSheetHost>}
       tabBar={(props) => <HomeTabBar {...props} />}
     >
       <Tabs.Screen name="Dashboard">{() => <DashboardScreen homeId={homeId} />}</Tabs.Screen>

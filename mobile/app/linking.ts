@@ -8,9 +8,9 @@ const TAB_PATHS: PathConfig<TabParams> = {
   screens: { Dashboard: "", History: "history", Members: "members", Settings: "settings" },
 };
 
-export function createLinking(prefix: string): LinkingOptions<RootParams> {
+export function createLinking(prefixes: string[]): LinkingOptions<RootParams> {
   return {
-    prefixes: [prefix],
+    prefixes,
     config: {
       path: Platform.OS === "web" ? WEB_APP_PATH : undefined,
       initialRouteName: "HomeList",

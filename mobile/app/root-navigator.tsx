@@ -19,7 +19,7 @@ export function RootNavigator(): ReactElement {
   const { t } = useTranslation();
   const { system } = usePorts();
   const theme = useNavigationTheme();
-  const linking = useMemo(() => createLinking(system.getLinkPrefix()), [system]);
+  const linking = useMemo(() => createLinking(system.getLinkPrefixes()), [system]);
   const navigation = useNavigationContainerRef<RootParams>();
   const [state, setState] = useState<NavigationState>();
   useNavigationEffects(navigation, state);

@@ -63,7 +63,8 @@ export function RootStack(): ReactElement {
 
   return (
     <Stack.Navigator
-      screenOptions={{ headerShown: false }}
+      // From iOS 26 a swipe anywhere goes back by default, which competes with the slider.
+      screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }}
       screenLayout={({ children }) => <ScreenSheetHost>{children}</ScreenSheetHost>}
       // A link that needs a session opens after the sign-in.
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

@@ -68,7 +68,8 @@ export function getRunningDelay(home: Home, nowMs: number): RunningDelay | null 
     const until = home[`${kind}Until`];
     if (until === null || !isFuture(until, nowMs)) continue;
     const totalMs = home[`${kind}Seconds`] * SECOND_MS;
-    return { kind, remainingMs: Date.parse(until) - nowMs, totalMs };
+    // `nowMs` can lag the server, which would start a 30 s countdown at 0:31.
+    return { kind, remainingMs: Math.min(Date.parse(until) - nowMs, totalMs), totalMs };
   }
   return null;
 }

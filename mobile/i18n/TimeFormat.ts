@@ -51,7 +51,7 @@ export class TimeFormat {
   getZoneLabel(instant: Instant): string | undefined {
     const homeTime = this.toHomeTime(instant);
     const isSameClock =
-      homeTime.utcOffset() === moment.tz(instant, this.deviceTimezone).utcOffset();
+      homeTime.utcOffset() === moment.tz(new Date(instant), this.deviceTimezone).utcOffset();
     return isSameClock ? undefined : homeTime.zoneAbbr().replace(/^[+-]/, "UTC$&");
   }
 
@@ -116,8 +116,9 @@ export class TimeFormat {
     return ageMs < MINUTE_MS ? this.t("common.time.justNow") : this.formatAge(instant, nowMs);
   }
 
+  /** `Date` parses ISO 8601 several times faster than moment. */
   private toHomeTime(instant: Instant): Moment {
-    return moment.tz(instant, this.timezone);
+    return moment.tz(new Date(instant), this.timezone);
   }
 }
 

@@ -22,7 +22,7 @@ export function createDevicePorts(serverUrl: string): Omit<Ports, "push"> {
     secureStorage,
     sharing,
     storage: AsyncStorage,
-    system: createSystem(),
+    system: createSystem(serverUrl),
     toast,
   };
 }

@@ -7,7 +7,7 @@ import { Banner, Button } from "@/design-system";
 import { useDashboard } from "@/screens/hooks/use-homes";
 import type { Resource } from "@/screens/hooks/use-resource";
 import type { ScreenProps } from "@/screens/navigation/params";
-import { useOpenHome } from "@/screens/navigation/use-app-navigation";
+import { useAppNavigation, useOpenHome } from "@/screens/navigation/use-app-navigation";
 import { SensorPairingFooter } from "@/screens/pairing/sensor-pairing-footer";
 import { useSensorPairing } from "@/screens/pairing/use-sensor-pairing";
 import { DiscardGuard } from "@/screens/shell/discard-guard";
@@ -44,6 +44,7 @@ function AddSensorFlow({
 }: AddSensorFlowProps): ReactElement {
   const { home, gateway } = dashboard;
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const openHome = useOpenHome();
   const pairing = useSensorPairing(dashboard, initialSensorId);
   const shellProps = { title: t("devices.pairing.add"), resource, timezone: home.timezone };
@@ -57,7 +58,13 @@ function AddSensorFlow({
     );
     return (
       <ScreenShell {...shellProps} footer={footer}>
-        <PairedSensor sensor={pairing.pairedSensor} isHomeArmed={home.armState === "armed"} />
+        <PairedSensor
+          sensor={pairing.pairedSensor}
+          isHomeArmed={home.armState === "armed"}
+          onOpenSettings={(sensorId) =>
+            navigation.navigate("SensorDetail", { homeId: home.id, sensorId })
+          }
+        />
       </ScreenShell>
     );
   }

@@ -2,10 +2,11 @@ import { useFocusEffect } from "@react-navigation/native";
 import type { Member } from "@sillwatch/contract";
 import { type ReactElement, useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { MemberRow } from "@/components/members/member-row";
 import { isMemberReachable } from "@/components/members/member-view";
 import { ReachabilityCard } from "@/components/members/reachability-card";
-import { Banner, Button, SectionLabel, Text } from "@/design-system";
+import { Banner, Button, layout, SectionLabel, SPACING, Text } from "@/design-system";
 import { useHomeSummary } from "@/screens/hooks/use-homes";
 import { useResource } from "@/screens/hooks/use-resource";
 import { InviteSheet } from "@/screens/members/invite-sheet";
@@ -13,7 +14,7 @@ import { LeaveHomeSheet, RemoveMemberSheet } from "@/screens/members/membership-
 import { PendingInvites } from "@/screens/members/pending-invites";
 import type { TabScreenProps } from "@/screens/navigation/params";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
-import { ScreenShell } from "@/screens/shell/screen-shell";
+import { ListScreenShell } from "@/screens/shell/list-screen-shell";
 import { useGetMembersQuery } from "@/store/api/members-api";
 import { useAppSelector } from "@/store/hooks";
 import { selectUserId } from "@/store/slices/session-slice";
@@ -27,6 +28,7 @@ export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
   const [openSheet, setOpenSheet] = useState<"invite" | "leave" | null>(null);
   const [memberToRemove, setMemberToRemove] = useState<Member | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const members = resource.data;
   const isOwner = home?.role === "owner";
 
   // Another member's push token and switches can change without a realtime message.
@@ -48,50 +50,60 @@ export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
   );
 
   return (
-    <ScreenShell
-      placement="tab"
-      title={t("common.tabs.Members")}
-      timezone={home?.timezone}
-      resource={resource}
-      footer={home && footer}
-    >
-      {(members) => (
-        <>
-          {members.some((member) => member.userId === userId && !isMemberReachable(member)) && (
-            <Banner
-              tone="amber"
-              icon="bell-off"
-              message={t("members.unreachableSelf")}
-              detail={t("members.unreachableSelfAdvice")}
-              onPress={() => navigation.navigate("NotificationSettings", { homeId })}
-            />
-          )}
-          <ReachabilityCard members={members} />
-          {isOwner && <PendingInvites home={home} />}
-          <SectionLabel>{t("members.people")}</SectionLabel>
-          {members.map((member) => (
-            <MemberRow
-              key={member.userId}
-              member={member}
-              isCurrentUser={member.userId === userId}
-              onRemove={isOwner && member.role !== "owner" ? setMemberToRemove : undefined}
-            />
-          ))}
-          {!members.every(isMemberReachable) && (
-            <Text variant="caption" color="muted">
+    <>
+      <ListScreenShell
+        placement="tab"
+        title={t("common.tabs.Members")}
+        timezone={home?.timezone}
+        resource={resource}
+        data={members}
+        keyExtractor={(member) => member.userId}
+        renderItem={({ item: member }) => (
+          <MemberRow
+            member={member}
+            isCurrentUser={member.userId === userId}
+            onRemove={isOwner && member.role !== "owner" ? setMemberToRemove : undefined}
+          />
+        )}
+        ListHeaderComponent={
+          members && (
+            <View style={[layout.stack, styles.header]}>
+              {members.some((member) => member.userId === userId && !isMemberReachable(member)) && (
+                <Banner
+                  tone="amber"
+                  icon="bell-off"
+                  message={t("members.unreachableSelf")}
+                  detail={t("members.unreachableSelfAdvice")}
+                  onPress={() => navigation.navigate("NotificationSettings", { homeId })}
+                />
+              )}
+              <ReachabilityCard members={members} />
+              {isOwner && <PendingInvites home={home} />}
+              <SectionLabel>{t("members.people")}</SectionLabel>
+            </View>
+          )
+        }
+        ListFooterComponent={
+          members && !members.every(isMemberReachable) ? (
+            <Text variant="caption" color="muted" style={styles.advice}>
               {t("members.reach.advice")}
             </Text>
-          )}
-
-          {openSheet === "invite" && <InviteSheet homeId={homeId} onClose={closeSheet} />}
-          {openSheet === "leave" && home && userId && (
-            <LeaveHomeSheet home={home} userId={userId} onClose={closeSheet} />
-          )}
-          {memberToRemove && (
-            <RemoveMemberSheet member={memberToRemove} onClose={() => setMemberToRemove(null)} />
-          )}
-        </>
+          ) : null
+        }
+        footer={home && members && footer}
+      />
+      {openSheet === "invite" && <InviteSheet homeId={homeId} onClose={closeSheet} />}
+      {openSheet === "leave" && home && userId && (
+        <LeaveHomeSheet home={home} userId={userId} onClose={closeSheet} />
       )}
-    </ScreenShell>
+      {memberToRemove && (
+        <RemoveMemberSheet member={memberToRemove} onClose={() => setMemberToRemove(null)} />
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.gap },
+  advice: { paddingTop: SPACING.gap },
+});

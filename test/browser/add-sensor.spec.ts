@@ -1,7 +1,7 @@
 import { SECOND_MS } from "@sillwatch/contract";
 import { createSensorDevice } from "../../dev/stand-ins/gateway/sensor-device";
 import { createHome, expect, expectAccessible, test } from "../harness/browser";
-import { advanceClocks, getButton } from "./helpers";
+import { advanceClocks, confirmSheet, getButton, getSwitch } from "./helpers";
 
 const UNKNOWN_SERIAL = "SN0000000000";
 
@@ -110,4 +110,34 @@ test("Pair again pairs a sensor that was out of range, without a copy", async ({
   await expect(page.getByRole("heading", { name: "Sensor paired" })).toBeVisible();
   const { sensors } = await home.getDashboard();
   expect(sensors.slice(1)).toMatchObject([{ id, name: "Front door", status: "ok" }]);
+});
+
+test("a paired sensor's purpose leads to its watch-over switch", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { device } = await openAddSensor({ page, server, openApp });
+  await submitSensor(page, device.serial);
+
+  await getButton(page, /^Purpose: Security/).click();
+  await getSwitch(page, "Watch-over").click();
+  await getButton(page, "Back").click();
+
+  await expect(getButton(page, /^Purpose: Watch-over/)).toBeVisible();
+});
+
+test("a sensor that is removed just after pairing leaves no wait running", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { device } = await openAddSensor({ page, server, openApp });
+  await submitSensor(page, device.serial);
+  await getButton(page, /^Purpose: Security/).click();
+
+  await getButton(page, "Remove").click();
+  await confirmSheet(page, "Remove sensor");
+
+  await expect(getButton(page, "Pair sensor")).toBeVisible();
 });

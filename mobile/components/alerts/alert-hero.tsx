@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { getAlertView } from "@/components/alerts/alert-view";
 import { Countdown } from "@/components/countdown";
 import { getEventView } from "@/components/events/event-view";
-import { HeroCard, Text } from "@/design-system";
+import { HeroCard, Text, useAnnouncement } from "@/design-system";
 import type { SirenState } from "@/domain/alerts";
 import { joinTexts, translateText } from "@/i18n/keys";
 import type { TimeFormat } from "@/i18n/TimeFormat";
@@ -32,6 +32,7 @@ export function AlertHero({
   const event = getEventView({ ...alert, alarm: false, reviewedAt: null }, userId, timeFormat);
   const subject = alert.sensorName ?? joinTexts(t, event.subline);
   const time = timeFormat.formatDateTime(occurredAt, nowMs, { seconds: true });
+  useAnnouncement(joinTexts(t, [t(statusKey), ...event.title, subject]));
 
   return (
     <HeroCard icon={icon} tone={tone} label={t(statusKey)} value={joinTexts(t, event.title)}>

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { DiscardSheet } from "@/components/form/discard-sheet";
+import { DiscardPrompt } from "@/components/form/discard-prompt";
 import { SubmitButton } from "@/components/form/submit-button";
 import { Sheet } from "@/design-system";
 
@@ -28,20 +28,25 @@ export function FormSheet({
 }: FormSheetProps): ReactElement {
   const { t } = useTranslation();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const cancelDiscard = (): void => setIsConfirmingDiscard(false);
+  const requestClose = form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose;
+
+  // The prompt reuses this sheet, because iOS freezes when two nested modals close together.
   return (
     <Sheet
       visible
-      title={title}
+      title={isConfirmingDiscard ? t("common.discard.title") : title}
       closeLabel={t("common.close")}
-      onClose={form.hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose}
+      onClose={isConfirmingDiscard ? cancelDiscard : requestClose}
     >
-      {children}
-      <SubmitButton label={submitLabel ?? t("common.save")} form={form} />
-      <DiscardSheet
-        visible={isConfirmingDiscard}
-        onDiscard={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
-      />
+      {isConfirmingDiscard ? (
+        <DiscardPrompt onDiscard={onClose} onCancel={cancelDiscard} />
+      ) : (
+        <>
+          {children}
+          <SubmitButton label={submitLabel ?? t("common.save")} form={form} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -52,6 +52,7 @@ export function GatewayFields({
             label={t("devices.serial")}
             readOnly={isReadOnly}
             enterKeyHint="next"
+            submitBehavior="submit"
             onSubmitEditing={() => form.setFocus("pairingCode")}
           />
           <FormCodeField

@@ -27,6 +27,7 @@ export function SensorFields({ form, home, isReadOnly }: SensorFieldsProps): Rea
           label={t("devices.serial")}
           readOnly={isReadOnly}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("name")}
         />
       </Card>
@@ -38,6 +39,7 @@ export function SensorFields({ form, home, isReadOnly }: SensorFieldsProps): Rea
           hint={t("devices.sensor.nameHint")}
           readOnly={isReadOnly}
           enterKeyHint="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus("location")}
         />
         <EntryDoorRow

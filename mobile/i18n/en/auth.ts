@@ -45,6 +45,7 @@ export const auth = {
   },
   verify: {
     title: "Confirm e-mail",
+    requestHeading: "Not confirmed yet",
     request: "Send me a code",
     submit: "Confirm address",
     linkHeading: "Ready to confirm",

@@ -44,6 +44,8 @@ export const devices = {
     paired: "Sensor paired",
     ready: "Ready",
     mountAdvice: "Stick it in place, then check it with a walk test.",
+    purposes: { security: "Purpose: Security", watchOver: "Purpose: Watch-over" },
+    purposeHint: "A sensor either guards the home or watches over someone.",
     addAnother: "Add another sensor",
   },
   sensor: {

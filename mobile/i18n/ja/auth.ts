@@ -48,6 +48,7 @@ export const auth: Translation<"auth"> = {
   },
   verify: {
     title: "アドレスの確認",
+    requestHeading: "アドレスが未確認です",
     request: "確認コードを送る",
     submit: "アドレスを確認",
     linkHeading: "あと一歩で完了です",

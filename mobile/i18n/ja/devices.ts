@@ -46,6 +46,8 @@ export const devices: Translation<"devices"> = {
     paired: "センサーを接続しました",
     ready: "準備完了",
     mountAdvice: "貼り付けたら、動作テストで確認しましょう。",
+    purposes: { security: "用途：防犯", watchOver: "用途：見守り" },
+    purposeHint: "センサーごとに、防犯か見守りかを選べます。",
     addAnother: "続けてセンサーを追加",
   },
   sensor: {

@@ -1,4 +1,4 @@
-import { DEFAULT_LANGUAGE, LANGUAGES } from "@sillwatch/contract";
+import { DEFAULT_LANGUAGE, LANGUAGES, WEB_APP_PATH } from "@sillwatch/contract";
 import Constants from "expo-constants";
 import { createURL, openSettings, openURL } from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
@@ -6,12 +6,12 @@ import * as SplashScreen from "expo-splash-screen";
 import { AppState, Platform } from "react-native";
 import type { DeviceLocale, System } from "@/domain/ports/System";
 
-export function createSystem(): System {
+export function createSystem(serverUrl: string): System {
   void SplashScreen.preventAutoHideAsync();
   return {
     appVersion: Constants.expoConfig?.version ?? "",
     getLocale,
-    getLinkPrefix: () => createURL(""),
+    getLinkPrefixes: () => [createURL(""), serverUrl + WEB_APP_PATH],
     onForegroundChange,
     openSettings: Platform.OS === "web" ? null : openSettings,
     async openUrl(url): Promise<void> {

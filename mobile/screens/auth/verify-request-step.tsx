@@ -32,7 +32,7 @@ export function VerifyRequestStep({ email, onContinue }: VerifyRequestStepProps)
     >
       <IntroCard
         icon="email-alert"
-        title={t("account.confirmEmail")}
+        title={t("auth.verify.requestHeading")}
         email={email}
         message={t("auth.verify.reason")}
       />

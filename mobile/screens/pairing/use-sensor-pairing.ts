@@ -34,6 +34,8 @@ export function useSensorPairing(
   const [phase, setPhase] = useState<PairingPhase>("editing");
   const sensor = sensors.find(({ id }) => id === sensorId);
   const isUnpaired = sensor === undefined || sensor.status === "pairing";
+  // The wait ends with the first report, so that removing the sensor does not restart it.
+  if (!isUnpaired && phase !== "editing") setPhase("editing");
   useUnpairedWarning(isUnpaired ? sensor?.name : undefined);
 
   const form = useWriteForm({

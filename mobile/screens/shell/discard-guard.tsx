@@ -5,7 +5,9 @@ import {
   useRoute,
 } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
-import { DiscardSheet } from "@/components/form/discard-sheet";
+import { useTranslation } from "react-i18next";
+import { DiscardPrompt } from "@/components/form/discard-prompt";
+import { Sheet } from "@/design-system";
 import { getRouteHomeId } from "@/screens/navigation/params";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
 import { useAppSelector } from "@/store/hooks";
@@ -13,6 +15,7 @@ import { selectRemovedHomeIds } from "@/store/slices/removed-homes-slice";
 
 /** Asks before the back button, the back gesture or a link closes a form with typed text. */
 export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const route = useRoute();
   const homeId = getRouteHomeId(route);
@@ -30,11 +33,16 @@ export function DiscardGuard({ hasUnsavedChanges }: { hasUnsavedChanges: boolean
     if (blockedAction) navigation.dispatch(blockedAction);
   }
 
+  const cancelDiscard = (): void => setBlockedAction(null);
+
   return (
-    <DiscardSheet
+    <Sheet
       visible={blockedAction !== null}
-      onDiscard={discardChanges}
-      onClose={() => setBlockedAction(null)}
-    />
+      title={t("common.discard.title")}
+      closeLabel={t("common.close")}
+      onClose={cancelDiscard}
+    >
+      <DiscardPrompt onDiscard={discardChanges} onCancel={cancelDiscard} />
+    </Sheet>
   );
 }

@@ -6,7 +6,7 @@ import { ScreenHeader, type ScreenHeaderProps } from "@/screens/shell/screen-hea
 import { useRefresh } from "@/screens/shell/use-refresh";
 
 type ListScreenShellProps<Item> = ScreenHeaderProps &
-  ListFrameProps<Item> & { resource: Resource<unknown>; emptyState: ReactElement };
+  ListFrameProps<Item> & { resource: Resource<unknown>; emptyState?: ReactElement };
 
 /** `ScreenShell` for a virtualised list. `header` is pinned below the title, for filters. */
 export function ListScreenShell<Item>({
