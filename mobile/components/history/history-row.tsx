@@ -3,13 +3,14 @@ import { memo, type ReactElement } from "react";
 import { type LayoutChangeEvent, View } from "react-native";
 import { EventRow } from "@/components/events/event-row";
 import { layout, RADII, SectionLabel, SIZES, Surface } from "@/design-system";
+import type { HistorySlot } from "@/domain/history-slots";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 
 type HistoryRowProps = {
-  eventId: string;
+  slot: HistorySlot;
   /** Undefined while the event's page is out of the cache. */
   event: HomeEvent | undefined;
-  dayHeading: string | undefined;
+  nowMs: number;
   /** Measured heights by event id, so that a row without its event takes the same space. */
   rowHeights: Map<string, number>;
   userId: string | undefined;
@@ -18,9 +19,9 @@ type HistoryRowProps = {
 };
 
 export const HistoryRow = memo(function HistoryRow({
-  eventId,
+  slot,
   event,
-  dayHeading,
+  nowMs,
   rowHeights,
   onOpenAlert,
   ...rowProps
@@ -28,12 +29,14 @@ export const HistoryRow = memo(function HistoryRow({
   function recordHeight({ nativeEvent }: LayoutChangeEvent): void {
     const { height } = nativeEvent.layout;
     // A hidden tab measures zero in a browser.
-    if (height > 0) rowHeights.set(eventId, height);
+    if (height > 0) rowHeights.set(slot.id, height);
   }
 
   return (
     <View style={layout.stack}>
-      {dayHeading ? <SectionLabel>{dayHeading}</SectionLabel> : null}
+      {slot.isFirstOfDay && (
+        <SectionLabel>{rowProps.timeFormat.formatDay(slot.date, nowMs)}</SectionLabel>
+      )}
       <View onLayout={recordHeight}>
         {event ? (
           <EventRow
@@ -43,7 +46,7 @@ export const HistoryRow = memo(function HistoryRow({
           />
         ) : (
           <Surface
-            style={{ height: rowHeights.get(eventId) ?? SIZES.row, borderRadius: RADII.row }}
+            style={{ height: rowHeights.get(slot.id) ?? SIZES.row, borderRadius: RADII.row }}
           />
         )}
       </View>

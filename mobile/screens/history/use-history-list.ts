@@ -8,7 +8,7 @@ type HistoryList = {
   slots: HistorySlot[];
   listProps: Pick<
     FlatListProps<HistorySlot>,
-    "windowSize" | "scrollEventThrottle" | "onScroll" | "onViewableItemsChanged"
+    "scrollEventThrottle" | "onScroll" | "onViewableItemsChanged"
   > & { ref: RefObject<FlatList<HistorySlot> | null> };
   scrollToNewest(): void;
 };
@@ -17,8 +17,6 @@ const NO_SLOTS: HistorySlot[] = [];
 const MAX_TOP_OFFSET = 8;
 /** The visible index is rounded down to this step, so that scrolling seldom renders the screen. */
 const INDEX_STEP = 10;
-/** In viewport heights. FlatList's default of 21 would mount about 200 rows. */
-const WINDOW_SIZE = 5;
 
 /** Loads the pages around the reader, and keeps each row in position while they are scrolled down. */
 export function useHistoryList(history: HistoryResource, timeFormat: TimeFormat): HistoryList {
@@ -56,7 +54,6 @@ export function useHistoryList(history: HistoryResource, timeFormat: TimeFormat)
     scrollToNewest,
     listProps: {
       ref,
-      windowSize: WINDOW_SIZE,
       scrollEventThrottle: 16,
       onScroll: ({ nativeEvent }) =>
         history.setHolding(nativeEvent.contentOffset.y > MAX_TOP_OFFSET),

@@ -1,4 +1,4 @@
-import type { HomeEvent } from "@sillwatch/contract";
+import { type HomeEvent, MINUTE_MS } from "@sillwatch/contract";
 import { useCallback, useMemo, useState } from "react";
 import type { ListRenderItem } from "react-native";
 import { HistoryRow } from "@/components/history/history-row";
@@ -21,12 +21,14 @@ export function useSlotRenderer(
     ({ id, homeId }: HomeEvent) => navigation.navigate("AlertDetail", { alertId: id, homeId }),
     [navigation],
   );
+  const minuteStartMs = nowMs - (nowMs % MINUTE_MS);
 
+  // FlatList calls this for every mounted row as it scrolls, so the memoized row does all the work.
   return ({ item: slot }) => (
     <HistoryRow
-      eventId={slot.id}
+      slot={slot}
       event={eventsById.get(slot.id)}
-      dayHeading={slot.isFirstOfDay ? timeFormat.formatDay(slot.date, nowMs) : undefined}
+      nowMs={minuteStartMs}
       rowHeights={rowHeights}
       userId={userId}
       timeFormat={timeFormat}
