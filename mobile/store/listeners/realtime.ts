@@ -14,7 +14,8 @@ import {
 import { selectToken, sessionStarted } from "@/store/slices/session-slice";
 import type { StartListening } from "@/store/types";
 
-const BURST_INTERVAL_MS = 100;
+/** Longer than a slow phone takes to render a batch, so that taps get a turn during a burst. */
+const BURST_INTERVAL_MS = 250;
 
 /** For the length of a session, keeps one socket in the rooms of all the user's homes. */
 export function addRealtimeListener(startListening: StartListening): void {
