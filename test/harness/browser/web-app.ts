@@ -7,9 +7,10 @@ import { spawnExpo } from "../../../dev/expo-cli";
 
 export type ServedWebApp = { url: string; close(): Promise<void> };
 
-/** Exports the dev entry for the web. */
-export async function exportWebApp(outputDirectory: string): Promise<void> {
-  const expo = spawnExpo(["export", "--platform", "web", "--output-dir", outputDirectory]);
+/** Exports an Expo project for the web. `projectDirectory` defaults to the dev entry's. */
+export async function exportWebApp(outputDirectory: string, projectDirectory = "."): Promise<void> {
+  const options = ["--platform", "web", "--output-dir", outputDirectory];
+  const expo = spawnExpo(["export", projectDirectory, ...options]);
   expo.stdout?.resume();
   expo.stderr?.pipe(process.stderr);
   const [exitCode] = await once(expo, "close");
