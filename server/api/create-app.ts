@@ -63,8 +63,11 @@ export function createApp(options: AppOptions): FastifyInstance {
   // Every body is JSON, whatever its Content-Type says: `curl -d` labels it as a form.
   const parseJson = app.getDefaultJsonParser("remove", "remove");
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser<string>("*", { parseAs: "string" }, (request, body, done) =>
-    body === "" ? done(null, undefined) : parseJson(request, body, done),
+  // Fastify finds the parser of a named type faster than the catch-all.
+  app.addContentTypeParser<string>(
+    ["application/json", "*"],
+    { parseAs: "string" },
+    (request, body, done) => (body === "" ? done(null, undefined) : parseJson(request, body, done)),
   );
 
   registerGatewayLink(app, gatewayLink, context.clock);

@@ -9,7 +9,7 @@ import { MessageReceiver } from "../services/gateway-link/MessageReceiver";
 import type { CleanupStack } from "./CleanupStack";
 import type { Settings } from "./settings";
 
-/** One connection for each of the gateway link's four batchers, which app calls cannot use up. */
+/** Shared by the gateway link's four batchers, which never wait for a home's lock or an app call. */
 const GATEWAY_POOL_SIZE = 4;
 
 /** Starts the HTTP server with the gateway link, Socket.IO and the broadcasts that feed them. */

@@ -15,6 +15,7 @@ import {
 } from "../services/notifications/mail-tasks";
 import { PUSH_WORKER_COUNT, PushDispatcher } from "../services/notifications/PushDispatcher";
 import { pushNotices } from "../services/notifications/push-task";
+import { SentDeliveryCache } from "../services/notifications/SentDeliveryCache";
 import type { Settings } from "./settings";
 
 type TaskHandler<Payload> = (
@@ -31,7 +32,8 @@ export async function startDelivery(
   const mailer = new Mailer(smtpUrl, mailFrom);
   const deliveryMetrics = registerDeliveryMetrics(context);
   const pushDispatcher = new PushDispatcher(context, deliveryMetrics);
-  const sharedContext = { ...context, mailer, deliveryMetrics, pushDispatcher };
+  const sentDeliveries = new SentDeliveryCache();
+  const sharedContext = { ...context, mailer, deliveryMetrics, pushDispatcher, sentDeliveries };
   const runner = new JobRunner({
     databaseUrl,
     log: context.log,

@@ -67,6 +67,7 @@ export function isSensorReport(message: ParsedMessage): message is SensorReport 
 
 export function parseSerial(value: unknown): string | null {
   if (typeof value !== "string") return null;
+  if (SERIAL_PATTERN.test(value)) return value;
   const serial = normalizeCode(value);
   return SERIAL_PATTERN.test(serial) ? serial : null;
 }

@@ -42,7 +42,7 @@ export function startWorkerPool(
     concurrentJobs: concurrency,
     pollInterval: POLL_INTERVAL_MS,
     localQueue: { size: concurrency },
-    completeJobBatchDelay: 5,
+    completeJobBatchDelay: 25,
     // Without batching, a database error while failing a job is an unhandled rejection.
     failJobBatchDelay: 0,
     logger,

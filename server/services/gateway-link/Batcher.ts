@@ -8,6 +8,8 @@ type BatcherOptions<Item, Result> = {
   getItemSize(item: Item): number;
   maxBatchSize: number;
   maxQueueLength: number;
+  /** With this many items queued, a second batch starts without waiting for the first. */
+  overlapQueueLength?: number;
 };
 
 type Entry<Item, Result> = {
@@ -19,7 +21,7 @@ type Entry<Item, Result> = {
 /** Group commit without a timer: runs at once when idle, and batches what arrives meanwhile. */
 export class Batcher<Item, Result> {
   readonly #queue: Entry<Item, Result>[] = [];
-  #isRunning = false;
+  #runningCount = 0;
 
   constructor(private readonly options: BatcherOptions<Item, Result>) {}
 
@@ -27,16 +29,22 @@ export class Batcher<Item, Result> {
     return new Promise((resolve, reject) => {
       if (this.#queue.length >= this.options.maxQueueLength) throw new RefusalError("overloaded");
       this.#queue.push({ item, resolve, reject });
-      if (!this.#isRunning) void this.#drainQueue();
+      if (this.#canStartBatch(this.#runningCount)) void this.#drainQueue();
     });
   }
 
   async #drainQueue(): Promise<void> {
-    this.#isRunning = true;
+    this.#runningCount += 1;
     // Items that are submitted in the same tick share the first batch.
     await Promise.resolve();
-    while (this.#queue.length > 0) await this.#runBatch(this.#takeBatch());
-    this.#isRunning = false;
+    while (this.#canStartBatch(this.#runningCount - 1)) await this.#runBatch(this.#takeBatch());
+    this.#runningCount -= 1;
+  }
+
+  #canStartBatch(otherBatchCount: number): boolean {
+    if (otherBatchCount === 0) return this.#queue.length > 0;
+    const { overlapQueueLength = Number.POSITIVE_INFINITY } = this.options;
+    return otherBatchCount === 1 && this.#queue.length >= overlapQueueLength;
   }
 
   #takeBatch(): Entry<Item, Result>[] {

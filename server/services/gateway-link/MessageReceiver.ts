@@ -21,6 +21,10 @@ import {
 } from "./commit-messages";
 
 const BATCH_LIMITS = { maxBatchSize: 200, maxQueueLength: 10_000 };
+
+/** Under load, this process prepares one batch while PostgreSQL commits another. */
+const OVERLAP_QUEUE_LENGTH = 16;
+
 const MAX_LOCK_RETRY_DELAY_MS = 25;
 
 /** Handles POST /gateway/events. */
@@ -40,12 +44,13 @@ export class MessageReceiver {
       processBatch: (submissions: Submission[]) => commitSubmissions(pool, clock, submissions),
       getItemSize: ({ messages }: Submission) => Math.max(messages.length, 1),
     };
-    this.#detectionBatcher = new Batcher(options);
+    this.#detectionBatcher = new Batcher({ ...options, overlapQueueLength: OVERLAP_QUEUE_LENGTH });
     this.#routineBatcher = new Batcher(options);
     this.#heartbeatBatcher = new Batcher({
       ...BATCH_LIMITS,
       processBatch: (heartbeats) => updateLastSeenTimes(pool, heartbeats),
       getItemSize: () => 1,
+      overlapQueueLength: OVERLAP_QUEUE_LENGTH,
     });
   }
 

@@ -7,6 +7,7 @@ import {
 import { LRUCache } from "lru-cache";
 import type { Delivery } from "../../domain/notifications/delivery";
 import type { QueuedNotice } from "../../domain/notifications/notice";
+import type { EpochMs } from "../../domain/time";
 import type { ServiceContext } from "../context";
 import type { DeliveryMetrics } from "./delivery-metrics";
 import { buildPushPayload } from "./notice-content";
@@ -23,6 +24,8 @@ const BUSY_WORKER_WAIT_MS = 10;
 
 const REMEMBERED_EVENT_COUNT = 10_000;
 
+type PayloadBuilder = (notice: QueuedNotice, language: Language) => PushPayload;
+
 /** Calls the push sender, which may throw, hang or succeed after its timeout. */
 export class PushDispatcher {
   /** Keeps a late success, or a job that runs again after a database fault, from sending twice. */
@@ -30,7 +33,6 @@ export class PushDispatcher {
     max: REMEMBERED_EVENT_COUNT,
     memoMethod: () => [],
   });
-  readonly #payloadsByNotice = new WeakMap<QueuedNotice, { [Key in Language]?: PushPayload }>();
   #waitingWorkerCount = 0;
 
   constructor(
@@ -40,8 +42,9 @@ export class PushDispatcher {
 
   /** Sends the pending `deliveries` concurrently, and sets each one's status. Never rejects. */
   async sendPushes(deliveries: Delivery[], queuedAt: number): Promise<void> {
+    const getPayload = createPayloadBuilder(this.context.clock.now());
     const sends = deliveries.filter(isPending).map(async (delivery) => {
-      delivery.status = await this.#sendPush(delivery, queuedAt);
+      delivery.status = await this.#sendPush(delivery, getPayload, queuedAt);
     });
     await settleWithin(Promise.all(sends), PUSH_TIMEOUT_MS);
 
@@ -61,7 +64,11 @@ export class PushDispatcher {
     return isFinished;
   }
 
-  async #sendPush({ notice, recipient }: Delivery, queuedAt: number): Promise<DeliveryStatus> {
+  async #sendPush(
+    { notice, recipient }: Delivery,
+    getPayload: PayloadBuilder,
+    queuedAt: number,
+  ): Promise<DeliveryStatus> {
     const { adapters, log } = this.context;
     if (!adapters.push) return "unavailable";
 
@@ -70,7 +77,7 @@ export class PushDispatcher {
     if (pushedUserIds.includes(recipient.userId)) return acceptedStatus;
 
     try {
-      await adapters.push.send([recipient.userId], this.#getPayload(notice, recipient.language));
+      await adapters.push.send([recipient.userId], getPayload(notice, recipient.language));
     } catch (error) {
       this.metrics.sendCount.inc({ channel: "push", outcome: "failed" });
       // The error's message is left out, because it can quote a device token.
@@ -85,14 +92,18 @@ export class PushDispatcher {
     }
     return acceptedStatus;
   }
+}
 
-  /** Builds the texts once for each language. Returns a copy, which the push sender may change. */
-  #getPayload(notice: QueuedNotice, language: Language): PushPayload {
-    const payloads = this.#payloadsByNotice.get(notice) ?? {};
-    this.#payloadsByNotice.set(notice, payloads);
-    payloads[language] ??= buildPushPayload(notice, language, this.context.clock.now());
-    return { ...payloads[language] };
-  }
+/** Builds the texts once for consecutive recipients of one notice who share a language. */
+function createPayloadBuilder(now: EpochMs): PayloadBuilder {
+  let last: { notice: QueuedNotice; language: Language; payload: PushPayload } | undefined;
+  return (notice, language) => {
+    if (last?.notice !== notice || last.language !== language) {
+      last = { notice, language, payload: buildPushPayload(notice, language, now) };
+    }
+    // A copy, because the push sender may change it.
+    return { ...last.payload };
+  };
 }
 
 function isPending({ status }: Delivery): boolean {

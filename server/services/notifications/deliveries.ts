@@ -10,6 +10,7 @@ import { readDeliveries, saveDeliveries } from "../../infrastructure/postgres/qu
 import { readRecipients } from "../../infrastructure/postgres/queries/recipients";
 import { updateTestAlert } from "../../infrastructure/postgres/queries/test-alerts";
 import type { ServiceContext } from "../context";
+import type { DeliveryContext } from "./delivery-context";
 
 /** Addresses `notices` by the memberships, preferences and addresses that hold now. */
 export async function resolveDeliveries(
@@ -27,12 +28,15 @@ export async function resolveDeliveries(
 }
 
 export async function recordResults(
-  { pool, database }: ServiceContext,
+  { pool, database, sentDeliveries }: DeliveryContext,
   deliveries: Delivery[],
 ): Promise<void> {
-  await saveDeliveries(pool, deliveries.filter(isRecorded).map(toDeliveryRecord), {
-    isResult: true,
-  });
+  const records = deliveries
+    .filter(isRecorded)
+    .map(toDeliveryRecord)
+    .filter((record) => !sentDeliveries.includesRecord(record));
+  await saveDeliveries(pool, records, { isResult: true });
+  sentDeliveries.addRecords(records);
   for (const delivery of deliveries.filter(({ notice }) => notice.event.type === "test")) {
     await updateTestAlert(database, toDeliveryRecord(delivery));
   }

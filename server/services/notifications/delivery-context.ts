@@ -2,6 +2,7 @@ import type { Mailer } from "../../infrastructure/mail/Mailer";
 import type { ServiceContext } from "../context";
 import type { DeliveryMetrics } from "./delivery-metrics";
 import type { PushDispatcher } from "./PushDispatcher";
+import type { SentDeliveryCache } from "./SentDeliveryCache";
 
 /** What every job is given. `pool` and `database` are the workers' own connections. */
 export type DeliveryContext = ServiceContext & {
@@ -9,5 +10,6 @@ export type DeliveryContext = ServiceContext & {
   abortSignal: AbortSignal;
   mailer: Mailer;
   pushDispatcher: PushDispatcher;
+  sentDeliveries: SentDeliveryCache;
   deliveryMetrics: DeliveryMetrics;
 };

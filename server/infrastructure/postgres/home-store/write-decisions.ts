@@ -5,7 +5,7 @@ import type { Decision, Notice } from "../../../domain/home/decision";
 import { getStateChanges } from "../../../domain/home/state-changes";
 import { isUrgent, toQueuedNotice } from "../../../domain/notifications/notice";
 import { listBroadcasts } from "../../../domain/views/decision-broadcasts";
-import { JOB_PRIORITIES, type JobSpec } from "../../jobs/job-spec";
+import { JOB_PRIORITIES } from "../../jobs/job-spec";
 import { NOTICE_TASKS, type NoticeJobPayload } from "../../jobs/notice-jobs";
 import { encodeBroadcasts, PUBLISH_SQL } from "../broadcast-payloads";
 import { EVENT_COLUMNS, GATEWAY_COLUMNS, HOME_COLUMNS, SENSOR_COLUMNS } from "./columns";
@@ -25,14 +25,16 @@ const WRITES = {
   escalateEvents: `${buildUpsertSql("events", EVENT_COLUMNS, "id")},
     reviewed_by = null, reviewed_at = null, review_note = null`,
   publishBroadcasts: PUBLISH_SQL,
-  queueNoticeJobs: `select count(graphile_worker.add_job(task, payload, priority => priority))
-    from json_to_recordset($1) as record (task text, payload json, priority int)`,
+  queueNoticeJobs: `select count(*) from graphile_worker.add_jobs(array(
+    select job from json_populate_recordset(null::graphile_worker.job_spec, $1) as job))`,
 };
 
 /** An empty `input` means that there is nothing to write. */
 type Write = [name: keyof typeof WRITES, input: string];
 
-const statementTexts = new Map<string, { name: string; text: string }>();
+type NoticeJob = { identifier: string; payload: NoticeJobPayload; priority: number };
+
+const combinedStatements = new Map<string, { name: string; text: string }>();
 
 /** Returns the statements that store the new state and every effect of `decisions`. */
 export function buildDecisionQueries(decisions: Decision[]): pg.QueryConfig[] {
@@ -69,11 +71,11 @@ function encodeRows(rows: object[]): string {
 function combineWrites(writes: Write[]): pg.QueryConfig {
   const names = writes.map(([name]) => name);
   const key = names.join();
-  const statement = statementTexts.get(key) ?? {
-    name: `write-decisions-${statementTexts.size}`,
+  const statement = combinedStatements.get(key) ?? {
+    name: `write-decisions-${combinedStatements.size}`,
     text: buildCombinedSql(names),
   };
-  statementTexts.set(key, statement);
+  combinedStatements.set(key, statement);
   return { ...statement, values: writes.map(([, input]) => input) };
 }
 
@@ -89,12 +91,12 @@ function buildCombinedSql(names: (keyof typeof WRITES)[]): string {
 }
 
 /** One job a channel for the whole transaction, so the queue's cost is shared like the commit's. */
-function groupNoticeJobs(allNotices: Notice[]): (JobSpec & { payload: NoticeJobPayload })[] {
+function groupNoticeJobs(allNotices: Notice[]): NoticeJob[] {
   return CHANNELS.flatMap((channel) => {
     const notices = allNotices.filter(({ channels }) => channels.includes(channel));
     if (notices.length === 0) return [];
     return {
-      task: NOTICE_TASKS[channel],
+      identifier: NOTICE_TASKS[channel],
       payload: { notices: notices.map(toQueuedNotice) },
       priority: JOB_PRIORITIES[notices.some(({ event }) => isUrgent(event)) ? "urgent" : "routine"],
     };

@@ -65,3 +65,19 @@ it("refuses an item past maxQueueLength", async () => {
 
   expect(results[2]).toMatchObject({ reason: { code: "overloaded" } });
 });
+
+it("overlaps a second batch at overlapQueueLength, and never a third", async () => {
+  const startedBatches = [];
+  function processBatch(items) {
+    startedBatches.push(items);
+    return new Promise(() => {});
+  }
+  const { submitAll } = createBatcher({ processBatch, overlapQueueLength: 2 });
+
+  for (const item of ["a", "b", "c", "d", "e"]) {
+    void submitAll([item]);
+    await setImmediate();
+  }
+
+  expect(startedBatches).toEqual([["a"], ["b", "c"]]);
+});
