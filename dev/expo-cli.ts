@@ -10,11 +10,15 @@ const EXPO_ENV = {
   EXPO_NO_TYPESCRIPT_SETUP: "1",
 };
 
-/** Runs the Expo CLI on the dev project, with its output piped. */
-export function spawnExpo(args: string[], env: NodeJS.ProcessEnv = {}): ChildProcess {
+/** Runs the Expo CLI in `projectDirectory`, by default the dev project, with its output piped. */
+export function spawnExpo(
+  args: string[],
+  env: NodeJS.ProcessEnv = {},
+  projectDirectory: string = fileURLToPath(new URL(".", import.meta.url)),
+): ChildProcess {
   const cliPath = createRequire(import.meta.url).resolve("expo/bin/cli");
   return spawn(process.execPath, [cliPath, ...args], {
-    cwd: fileURLToPath(new URL(".", import.meta.url)),
+    cwd: projectDirectory,
     env: { ...process.env, NODE_ENV: undefined, ...EXPO_ENV, ...env },
     stdio: ["ignore", "pipe", "pipe"],
   });

@@ -8,9 +8,12 @@ import { spawnExpo } from "../../../dev/expo-cli";
 export type ServedWebApp = { url: string; close(): Promise<void> };
 
 /** Exports an Expo project for the web. `projectDirectory` defaults to the dev entry's. */
-export async function exportWebApp(outputDirectory: string, projectDirectory = "."): Promise<void> {
-  const options = ["--platform", "web", "--output-dir", outputDirectory];
-  const expo = spawnExpo(["export", projectDirectory, ...options]);
+export async function exportWebApp(
+  outputDirectory: string,
+  projectDirectory?: string,
+): Promise<void> {
+  const args = ["export", "--platform", "web", "--output-dir", outputDirectory];
+  const expo = spawnExpo(args, {}, projectDirectory);
   expo.stdout?.resume();
   expo.stderr?.pipe(process.stderr);
   const [exitCode] = await once(expo, "close");
