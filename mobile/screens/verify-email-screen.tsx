@@ -5,11 +5,11 @@ import { IntroCard } from "@/components/auth/intro-card";
 import { Button, useAnnouncement } from "@/design-system";
 import { VerifyEmailForm } from "@/screens/auth/verify-email-form";
 import { VerifyRequestStep } from "@/screens/auth/verify-request-step";
-import { useServerNow } from "@/screens/hooks/use-time";
 import type { ScreenProps } from "@/screens/navigation/params";
 import { useGoBack } from "@/screens/navigation/use-app-navigation";
 import { ScreenShell } from "@/screens/shell/screen-shell";
 import { useAppSelector } from "@/store/hooks";
+import { selectServerOffsetMs } from "@/store/slices/clock-slice";
 import { selectUser } from "@/store/slices/session-slice";
 
 const CODE_LIFETIME_MS = LIMITS.mailedCodeLifetimeMinutes * MINUTE_MS;
@@ -19,16 +19,16 @@ export function VerifyEmailScreen({ route }: ScreenProps<"VerifyEmail">): ReactE
   const goBack = useGoBack();
   const user = useAppSelector(selectUser);
   const code = route.params?.code;
-  const nowMs = useServerNow(MINUTE_MS);
-  // The only code that is sent without a request is the one at sign-up.
-  const [needsCode, setNeedsCode] = useState(
-    user !== null && nowMs - Date.parse(user.createdAt) >= CODE_LIFETIME_MS,
-  );
+  const [hasCode, setHasCode] = useState(false);
+  // Fixed at the mount, so that the form does not disappear while a code is being typed.
+  const [openedAtDeviceMs] = useState(Date.now);
+  const openedAtMs = openedAtDeviceMs + useAppSelector(selectServerOffsetMs);
   useAnnouncement(user?.emailVerified ? t("auth.verify.doneHeading") : undefined);
 
   if (!user) return null;
-  if (!user.emailVerified && !code && needsCode) {
-    return <VerifyRequestStep email={user.email} onContinue={() => setNeedsCode(false)} />;
+  const hasSignUpCodeExpired = openedAtMs - Date.parse(user.createdAt) >= CODE_LIFETIME_MS;
+  if (!user.emailVerified && hasSignUpCodeExpired && !code && !hasCode) {
+    return <VerifyRequestStep email={user.email} onContinue={() => setHasCode(true)} />;
   }
   if (!user.emailVerified) return <VerifyEmailForm key={code} email={user.email} linkCode={code} />;
 

@@ -133,3 +133,19 @@ test("a member reads the settings but has no control over the home", async ({
   await expect(page.getByRole("slider").or(page.getByRole("switch"))).toHaveCount(0);
   await expectAccessible(page);
 });
+
+test("closing a sheet with typed text asks first, in the same sheet", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  await openOwnerSettings(server, openApp);
+  await getButton(page, /^Rename home/).click();
+  await getField(page, "Home name").fill("New flat");
+
+  await getButton(page, "Close").click();
+  await expect(page.getByRole("dialog")).toHaveAccessibleName("Discard what you typed?");
+  await getButton(page, "Keep editing").click();
+
+  await expect(getField(page, "Home name")).toHaveValue("New flat");
+});
