@@ -1,10 +1,12 @@
-import { sql } from "kysely";
+import { CompiledQuery, sql } from "kysely";
 import type { Database } from "../postgres/database";
-import { ADD_JOB_SQL, type JobSpec } from "./job-spec";
+import { buildAddJobsSql, JOB_SPEC_ALIAS, type JobSpec } from "./job-spec";
+
+/** Queues the JSON array of JobSpecs in `$1`. */
+export const ADD_JOBS_SQL = buildAddJobsSql(`json_to_recordset($1) as ${JOB_SPEC_ALIAS}`);
 
 export async function queueJob(database: Database, job: JobSpec): Promise<void> {
-  await sql`select count(${sql.raw(ADD_JOB_SQL)})
-    from (select ${JSON.stringify(job)}::json as job) as spec`.execute(database);
+  await database.executeQuery(CompiledQuery.raw(ADD_JOBS_SQL, [JSON.stringify([job])]));
 }
 
 export async function removeJob(database: Database, key: string): Promise<void> {

@@ -48,11 +48,17 @@ export function getRetryJobKey({ queuedAt, jobId }: JobAttempt): string {
   return `${queuedAt}:${jobId}`;
 }
 
-/** The SQL call that queues the JobSpec in a JSON column named `job`. */
-export const ADD_JOB_SQL = `graphile_worker.add_job(
-  job->>'task',
-  job->'payload',
-  run_at => now() + (job->>'delayMs')::int * interval '1 millisecond',
-  job_key => job->>'key',
-  priority => (job->>'priority')::int
-)`;
+/** The alias and columns with which `json_to_record` or `json_to_recordset` reads a JobSpec. */
+export const JOB_SPEC_ALIAS =
+  'spec (task text, payload json, priority int, "delayMs" int, key text)';
+
+/** Queues each `spec` row of the FROM clause `source`. One call for all costs far less than one each. */
+export function buildAddJobsSql(source: string): string {
+  return `select count(*) from (
+    select array_agg((
+      spec.task, spec.payload, null, now() + spec."delayMs" * interval '1 millisecond', null,
+      spec.key, spec.priority, null
+    )::graphile_worker.job_spec) as specs
+    from ${source} having count(*) > 0
+  ) as batch, graphile_worker.add_jobs(specs)`;
+}

@@ -5,7 +5,8 @@ import type { Decision, Notice } from "../../../domain/home/decision";
 import { getStateChanges } from "../../../domain/home/state-changes";
 import { isUrgent, toQueuedNotice } from "../../../domain/notifications/notice";
 import { listBroadcasts } from "../../../domain/views/decision-broadcasts";
-import { JOB_PRIORITIES } from "../../jobs/job-spec";
+import { ADD_JOBS_SQL } from "../../jobs/job-queue";
+import { JOB_PRIORITIES, type JobSpec } from "../../jobs/job-spec";
 import { NOTICE_TASKS, type NoticeJobPayload } from "../../jobs/notice-jobs";
 import { encodeBroadcasts, PUBLISH_SQL } from "../broadcast-payloads";
 import { EVENT_COLUMNS, GATEWAY_COLUMNS, HOME_COLUMNS, SENSOR_COLUMNS } from "./columns";
@@ -25,14 +26,11 @@ const WRITES = {
   escalateEvents: `${buildUpsertSql("events", EVENT_COLUMNS, "id")},
     reviewed_by = null, reviewed_at = null, review_note = null`,
   publishBroadcasts: PUBLISH_SQL,
-  queueNoticeJobs: `select count(*) from graphile_worker.add_jobs(array(
-    select job from json_populate_recordset(null::graphile_worker.job_spec, $1) as job))`,
+  queueNoticeJobs: ADD_JOBS_SQL,
 };
 
 /** An empty `input` means that there is nothing to write. */
 type Write = [name: keyof typeof WRITES, input: string];
-
-type NoticeJob = { identifier: string; payload: NoticeJobPayload; priority: number };
 
 const combinedStatements = new Map<string, { name: string; text: string }>();
 
@@ -91,12 +89,12 @@ function buildCombinedSql(names: (keyof typeof WRITES)[]): string {
 }
 
 /** One job a channel for the whole transaction, so the queue's cost is shared like the commit's. */
-function groupNoticeJobs(allNotices: Notice[]): NoticeJob[] {
+function groupNoticeJobs(allNotices: Notice[]): (JobSpec & { payload: NoticeJobPayload })[] {
   return CHANNELS.flatMap((channel) => {
     const notices = allNotices.filter(({ channels }) => channels.includes(channel));
     if (notices.length === 0) return [];
     return {
-      identifier: NOTICE_TASKS[channel],
+      task: NOTICE_TASKS[channel],
       payload: { notices: notices.map(toQueuedNotice) },
       priority: JOB_PRIORITIES[notices.some(({ event }) => isUrgent(event)) ? "urgent" : "routine"],
     };

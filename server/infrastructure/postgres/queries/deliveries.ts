@@ -1,7 +1,7 @@
 import { sql } from "kysely";
 import type pg from "pg";
 import type { DeliveryRecord } from "../../../domain/notifications/delivery";
-import { ADD_JOB_SQL, type JobSpec } from "../../jobs/job-spec";
+import { buildAddJobsSql, JOB_SPEC_ALIAS, type JobSpec } from "../../jobs/job-spec";
 import type { Database } from "../database";
 
 /** An incident's alarms share one row a member and channel, whose status only moves rightward. */
@@ -32,8 +32,8 @@ const SAVE_DELIVERIES_SQL = `
       or ($2 and excluded.status <> 'pending' and deliveries.status in ('pending', 'failed'))
     returning alert_id as "alertId", user_id as "userId"
   )
-  select count(${ADD_JOB_SQL}) from input
-  where job is not null and (("alertId", "userId") in (select * from saved)) is true`;
+  ${buildAddJobsSql(`input, json_to_record(job) as ${JOB_SPEC_ALIAS}
+    where job is not null and (("alertId", "userId") in (select * from saved)) is true`)}`;
 
 /**
  * Stores statuses, and queues the jobs of those that changed, in one statement. `isResult` is
