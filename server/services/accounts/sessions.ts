@@ -24,11 +24,11 @@ export const SESSION_IDLE_TIMEOUT_MS = LIMITS.sessionIdleDays * DAY_MS;
 const LAST_USED_RESOLUTION_MS = HOUR_MS;
 
 export async function authenticateToken(
-  { database, clock }: ServiceContext,
+  { database, pool, clock }: ServiceContext,
   token: string,
 ): Promise<SessionUser> {
   const now = clock.now();
-  const session = token === "" ? undefined : await findSessionUser(database, hashSecret(token));
+  const session = token === "" ? undefined : await findSessionUser(pool, hashSecret(token));
   if (!session || now - session.lastUsedAt >= SESSION_IDLE_TIMEOUT_MS) {
     throw new RefusalError("notSignedIn");
   }

@@ -6,11 +6,7 @@ import { getArmHistoryStart } from "../../domain/home/arm-history";
 import type { Clock } from "../../domain/ports/Clock";
 import { runHomeTransaction } from "../../infrastructure/postgres/home-store/home-transaction";
 import { lockGatewayHomeStates } from "../../infrastructure/postgres/home-store/lock-states";
-import { runPipelined } from "../../infrastructure/postgres/pipelining";
-import {
-  readArmHistory,
-  readStoredDeduplicationKeys,
-} from "../../infrastructure/postgres/queries/gateway-link";
+import { readArmHistory } from "../../infrastructure/postgres/queries/gateway-link";
 import type { GatewayCredentials } from "../../infrastructure/secrets";
 
 /** The valid messages of one HTTP request. */
@@ -35,18 +31,15 @@ export function commitSubmissions(
   const sensorSerials = hasOnlyReports ? reports.map(({ sensorSerial }) => sensorSerial) : null;
 
   return runHomeTransaction(pool, clock, async ({ client, beginDecisions }) => {
-    // The statements run in this order, so the keys are read under the homes' locks.
-    const [{ gateways, states }, storedKeyRows] = await runPipelined(client, () => [
-      lockGatewayHomeStates(client, submissions, sensorSerials),
-      readStoredDeduplicationKeys(client, deduplicationKeys),
-    ]);
+    const scope = { sensorSerials, deduplicationKeys };
+    const { gateways, states } = await lockGatewayHomeStates(client, submissions, scope);
     const gatewaysBySecretHash = new Map(gateways.map((gateway) => [gateway.secretHash, gateway]));
     const messagesBySerial = groupMessagesBySerial(
       submissions.filter(({ secretHash }) => gatewaysBySecretHash.has(secretHash)),
     );
     const receiptsBySerial = new Map<string, Receipt>();
 
-    for (const decision of beginDecisions(states)) {
+    for (const [index, decision] of beginDecisions(states).entries()) {
       const { home, gateway } = decision.state;
       if (!gateway) continue;
 
@@ -55,9 +48,7 @@ export function commitSubmissions(
       const historyStart = getArmHistoryStart(home, earliestTime);
       const armHistory =
         historyStart === null ? [] : await readArmHistory(client, home.id, historyStart);
-      const storedKeys = storedKeyRows
-        .filter(({ homeId }) => homeId === home.id)
-        .map(({ key }) => key);
+      const storedKeys = states[index]?.storedKeys ?? [];
 
       const unknownSensorMessages = applyMessages(decision, messages, { armHistory, storedKeys });
       receiptsBySerial.set(gateway.serial, { pairingId: gateway.id, unknownSensorMessages });

@@ -2,7 +2,12 @@ import type pg from "pg";
 import type { HomeState } from "../../../domain/home/state";
 import type { GatewayCredentials } from "../../secrets";
 import { runPipelined } from "../pipelining";
-import { readGatewayHomeStates, readHomeStates } from "./read-states";
+import {
+  type GatewayHomeState,
+  type MessageScope,
+  readGatewayHomeStates,
+  readHomeStates,
+} from "./read-states";
 
 // Each read is a second statement, so that it sees what the previous holder of a lock committed.
 
@@ -43,8 +48,8 @@ export async function lockHomeStates(
 export async function lockGatewayHomeStates(
   client: pg.PoolClient,
   credentials: GatewayCredentials[],
-  sensorSerials: string[] | null,
-): Promise<{ gateways: GatewayLock[]; states: HomeState[] }> {
+  scope: MessageScope,
+): Promise<{ gateways: GatewayLock[]; states: GatewayHomeState[] }> {
   const serials = credentials.map(({ serial }) => serial);
   const [{ rows: gateways }, states] = await runPipelined(client, () => [
     client.query<GatewayLock>({
@@ -52,13 +57,16 @@ export async function lockGatewayHomeStates(
       text: LOCK_GATEWAY_HOMES_SQL,
       values: [serials, credentials.map(({ secretHash }) => secretHash)],
     }),
-    readGatewayHomeStates(client, serials, sensorSerials),
+    readGatewayHomeStates(client, serials, scope),
   ]);
   const locks = gateways.filter(({ isLocked }) => isLocked);
   return { gateways, states: filterStates(states, locks) };
 }
 
-function filterStates(states: HomeState[], locks: { homeId: string | null }[]): HomeState[] {
+function filterStates<State extends HomeState>(
+  states: State[],
+  locks: { homeId: string | null }[],
+): State[] {
   const lockedIds = new Set(locks.map(({ homeId }) => homeId));
   return states.filter(({ home }) => lockedIds.has(home.id));
 }

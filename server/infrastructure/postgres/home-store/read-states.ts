@@ -5,14 +5,27 @@ import { buildSelectList } from "./record-sql";
 
 type Connection = pg.Pool | pg.PoolClient;
 
+/** `sensorSerials` leaves out the other sensors, for decisions that do not involve them. */
+export type MessageScope = { sensorSerials: string[] | null; deduplicationKeys: string[] };
+
+/** `storedKeys` holds those of the scope's deduplication keys that the home's events have. */
+export type GatewayHomeState = HomeState & { storedKeys: string[] };
+
+const GATEWAY_STATES_SQL = buildStatesSql(
+  "id = any(array(select home_id from gateways where serial = any($1)))",
+  // A pause can end in any decision, and that changes every watch-over sensor.
+  '$2::text[] is null or serial = any($2) or home."watchOverPausedUntil" is not null',
+);
+
 const STATEMENTS = {
   readHomes: buildStatesSql("id = any($1)", "true"),
   readHomesWithoutSensors: buildStatesSql("id = any($1)", "false"),
-  // A pause can end in any decision, and that changes every watch-over sensor.
-  readGatewayHomes: buildStatesSql(
-    "id = any(array(select home_id from gateways where serial = any($1)))",
-    '$2::text[] is null or serial = any($2) or home."watchOverPausedUntil" is not null',
-  ),
+  readGatewayHomes: `
+    with stored as materialized (
+      select home_id::text, deduplication_key as key from events where deduplication_key = any($3)
+    )
+    select *, array(select key from stored where home_id = home->>'id') as "storedKeys"
+    from (${GATEWAY_STATES_SQL} offset 0) as state`,
 };
 
 export function readHomeStates(connection: Connection, homeIds: string[]): Promise<HomeState[]> {
@@ -24,21 +37,24 @@ export function readHomesWithoutSensors(pool: pg.Pool, homeIds: string[]): Promi
   return queryStates(pool, "readHomesWithoutSensors", [homeIds]);
 }
 
-/** `sensorSerials` leaves out the other sensors, for decisions that do not involve them. */
 export function readGatewayHomeStates(
   client: pg.PoolClient,
   gatewaySerials: string[],
-  sensorSerials: string[] | null,
-): Promise<HomeState[]> {
-  return queryStates(client, "readGatewayHomes", [gatewaySerials, sensorSerials]);
+  { sensorSerials, deduplicationKeys }: MessageScope,
+): Promise<GatewayHomeState[]> {
+  return queryStates(client, "readGatewayHomes", [
+    gatewaySerials,
+    sensorSerials,
+    deduplicationKeys,
+  ]);
 }
 
-async function queryStates(
+async function queryStates<State extends HomeState>(
   connection: Connection,
   name: keyof typeof STATEMENTS,
   values: unknown[],
-): Promise<HomeState[]> {
-  const { rows } = await connection.query<HomeState>({ name, text: STATEMENTS[name], values });
+): Promise<State[]> {
+  const { rows } = await connection.query<State>({ name, text: STATEMENTS[name], values });
   return rows;
 }
 

@@ -12,20 +12,6 @@ export type CommandQueue = {
   commands: QueuedCommand[] | null;
 };
 
-export async function readStoredDeduplicationKeys(
-  client: pg.PoolClient,
-  keys: string[],
-): Promise<{ homeId: string; key: string }[]> {
-  if (keys.length === 0) return [];
-  const { rows } = await client.query<{ homeId: string; key: string }>({
-    name: "read-deduplication-keys",
-    text: `select home_id as "homeId", deduplication_key as key
-      from events where deduplication_key = any($1)`,
-    values: [keys],
-  });
-  return rows;
-}
-
 export async function readArmHistory(
   client: pg.PoolClient,
   homeId: string,

@@ -1,4 +1,5 @@
 import { sql } from "kysely";
+import type pg from "pg";
 import type { SessionRecord } from "../../../domain/accounts/records";
 import type { EpochMs } from "../../../domain/time";
 import type { Database } from "../database";
@@ -14,18 +15,21 @@ export function findSession(
   return database.selectFrom("sessions").selectAll().where("id", "=", sessionId).executeTakeFirst();
 }
 
-export function findSessionUser(
-  database: Database,
+/** Runs for every app call, so it is a prepared statement instead of a Kysely query. */
+export async function findSessionUser(
+  pool: pg.Pool,
   tokenHash: string,
 ): Promise<
   { sessionId: string; userId: string; displayName: string; lastUsedAt: EpochMs } | undefined
 > {
-  return database
-    .selectFrom("sessions")
-    .innerJoin("users", "users.id", "sessions.userId")
-    .select(["sessions.id as sessionId", "userId", "displayName", "lastUsedAt"])
-    .where("tokenHash", "=", tokenHash)
-    .executeTakeFirst();
+  const { rows } = await pool.query({
+    name: "find-session-user",
+    text: `select id as "sessionId", user_id as "userId", last_used_at as "lastUsedAt",
+        (select display_name from users where id = user_id) as "displayName"
+      from sessions where token_hash = $1`,
+    values: [tokenHash],
+  });
+  return rows[0];
 }
 
 export async function updateLastUsedAt(
