@@ -1,4 +1,5 @@
 export * from "./app-links";
+export * from "./event-names";
 export * from "./language";
 export * from "./limits";
 export * from "./normalize";

@@ -18,15 +18,15 @@ const TEXTS: Record<Language, MailTexts> = {
       heading: "Your sign-in code",
       body: `Enter this code in the app, or use the link below. It works once, for ${mailedCodeLifetimeMinutes} minutes.`,
       buttonLabel: "Sign in",
-      footer: "Don't share this code with anyone. If you didn't ask for it, ignore this mail.",
+      footer: "Don't share this code with anyone. If you didn't ask for it, ignore this e-mail.",
     },
     verify: {
       subject: "Confirm your e-mail address for Sillwatch",
       label: "Your account",
       heading: "Confirm your address",
-      body: `To get alerts by mail, enter this code in the app, or use the link below. It works once, for ${mailedCodeLifetimeMinutes} minutes.`,
+      body: `To get alerts by e-mail, enter this code in the app, or use the link below. It works once, for ${mailedCodeLifetimeMinutes} minutes.`,
       buttonLabel: "Confirm address",
-      footer: "Don't share this code with anyone. If you didn't sign up, ignore this mail.",
+      footer: "Don't share this code with anyone. If you didn't sign up, ignore this e-mail.",
     },
     invite: ({ homeName, inviterName }) => ({
       subject: `${inviterName} invited you to ${homeName} on Sillwatch`,
@@ -34,7 +34,7 @@ const TEXTS: Record<Language, MailTexts> = {
       heading: `Join ${homeName}`,
       body: `${inviterName} invited you to get this home's alerts, and to arm and disarm it. Enter this code in the app, or use the link below. It works once, for ${inviteLifetimeDays} days.`,
       buttonLabel: "Accept invitation",
-      footer: "If you don't know the sender, ignore this mail.",
+      footer: "If you don't know the sender, ignore this e-mail.",
     }),
   },
   ja: {

@@ -26,7 +26,7 @@ test("a member is mailed in their own language", async () => {
   await fixture.sensor.strike();
 
   expect(await getNoticeMails(fixture, member)).toMatchObject([
-    { subject: "アラーム：衝撃を検知｜実家" },
+    { subject: "警報：衝撃を検知｜実家" },
   ]);
 });
 

@@ -62,7 +62,7 @@ export const devices = {
     rssi: "{{rssi}} dBm",
     lastEvent: "Last event",
     events: { vibration: "Vibration", impact: "Impact", open: "Opened", close: "Closed" },
-    lastActivity: "Last activity",
+    lastActivity: "Last active",
     lastReport: "Last report {{time}}",
     none: "None",
     asOf: "as of {{time}}",

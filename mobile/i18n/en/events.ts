@@ -1,22 +1,7 @@
+import { EVENT_NAMES } from "@sillwatch/contract";
+
 export const events = {
-  types: {
-    vibration: "Vibration",
-    impact: "Impact",
-    open: "Opened",
-    close: "Closed",
-    armed: "Armed",
-    disarmed: "Disarmed",
-    sirenSilenced: "Siren silenced",
-    inactivity: "No activity",
-    activityResumed: "Activity resumed",
-    watchOverPaused: "Watch-over paused",
-    watchOverResumed: "Watch-over resumed",
-    gatewayOffline: "Gateway offline",
-    gatewayOnline: "Gateway online",
-    lowBattery: "Low battery",
-    sensorLost: "Sensor lost",
-    weatherWarning: "Weather warning",
-  },
+  types: EVENT_NAMES.en,
   activityUnknown: "Activity unknown",
   alarm: "alarm",
   byYou: "By you",

@@ -1,24 +1,8 @@
+import { EVENT_NAMES } from "@sillwatch/contract";
 import type { Translation } from "@/i18n/keys";
 
 export const events: Translation<"events"> = {
-  types: {
-    vibration: "振動",
-    impact: "衝撃",
-    open: "開きました",
-    close: "閉まりました",
-    armed: "警戒開始",
-    disarmed: "警戒解除",
-    sirenSilenced: "サイレン停止",
-    inactivity: "動きなし",
-    activityResumed: "動きを再び確認",
-    watchOverPaused: "見守りを一時停止",
-    watchOverResumed: "見守りを再開",
-    gatewayOffline: "ゲートウェイがオフライン",
-    gatewayOnline: "ゲートウェイがオンライン",
-    lowBattery: "電池残量低下",
-    sensorLost: "センサー応答なし",
-    weatherWarning: "気象警報",
-  },
+  types: EVENT_NAMES.ja,
   activityUnknown: "動きを確認できません",
   alarm: "警報",
   byYou: "あなたが操作",

@@ -80,7 +80,7 @@ export const ENGLISH_NOTICE_TEXTS: NoticeTexts = {
   openAlert: "Open alert",
   openHome: "Open Sillwatch",
   formatMailFooter: (homeName, timezone) =>
-    `Times are the home's (${timezone}). You get this mail as a member of ${homeName}, and can turn it off in that home's Settings.`,
+    `Times are the home's (${timezone}). You get this e-mail as a member of ${homeName}, and can turn it off in that home's Settings.`,
 };
 
 function describeInactivity(values: NoticeValues): NoticeText {

@@ -3,15 +3,15 @@ import type { NoticeText, NoticeTexts, NoticeValues } from "./notice-texts";
 export const JAPANESE_NOTICE_TEXTS: NoticeTexts = {
   events: {
     vibration: ({ sensorName, time }) => ({
-      heading: "アラーム：振動を検知",
+      heading: "警報：振動を検知",
       body: `${time}に「${sensorName}」が振動を検知しました。`,
     }),
     impact: ({ sensorName, time }) => ({
-      heading: "アラーム：衝撃を検知",
+      heading: "警報：衝撃を検知",
       body: `${time}に「${sensorName}」が衝撃を検知しました。`,
     }),
     open: ({ sensorName, time }) => ({
-      heading: "アラーム：開放を検知",
+      heading: "警報：開放を検知",
       body: `${time}に「${sensorName}」が開きました。`,
     }),
     close: ({ sensorName, time }) => ({
@@ -32,7 +32,7 @@ export const JAPANESE_NOTICE_TEXTS: NoticeTexts = {
     }),
     inactivity: describeInactivity,
     activityResumed: ({ sensorName, time }) => ({
-      heading: "活動が再開",
+      heading: "動きを再び確認",
       body: `${time}に「${sensorName}」が再び動きを検知しました。`,
     }),
     watchOverPaused: (values) => ({
@@ -85,8 +85,8 @@ function describeInactivity(values: NoticeValues): NoticeText {
   const { sensorName, quietHours, equipmentUnreachable, time } = values;
   if (equipmentUnreachable) {
     return {
-      heading: "活動状況が不明",
-      body: `${time}時点で「${sensorName}」から${quietHours}時間動きの報告がありません。機器と通信できないため、活動状況は不明です。様子を確認してください。`,
+      heading: "動きを確認できません",
+      body: `${time}時点で「${sensorName}」から${quietHours}時間動きの報告がありません。機器と通信できないため、動きの有無は不明です。様子を確認してください。`,
     };
   }
   return {
