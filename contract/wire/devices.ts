@@ -65,3 +65,7 @@ export type Sensor = {
 export function isSensorGuarding(sensor: Pick<Sensor, "status" | "watchOver">): boolean {
   return !sensor.watchOver && (sensor.status === "ok" || sensor.status === "lowBattery");
 }
+
+export function isSensorLeftOpen(sensor: Pick<Sensor, "status" | "watchOver" | "isOpen">): boolean {
+  return isSensorGuarding(sensor) && sensor.isOpen === true;
+}

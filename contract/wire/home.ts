@@ -40,6 +40,8 @@ export type HomeSummary = HomeWithRole & {
   gatewayStatus: GatewayStatus | null;
   /** The number of paired, reachable sensors that are not in watch-over mode. */
   guardingSensorCount: number;
+  /** The number of guarding sensors that are open, where an entry may go undetected. */
+  openSensorCount: number;
   /** Whether the dashboard's `alerts` holds any. */
   hasUnreviewedAlerts: boolean;
   sirenUntil: IsoDateTime | null;

@@ -3,6 +3,7 @@ import {
   type Home,
   type HomeSummary,
   isSensorGuarding,
+  isSensorLeftOpen,
   SECOND_MS,
 } from "@sillwatch/contract";
 
@@ -39,6 +40,7 @@ export function toHomeSummary({ home, gateway, sensors, alerts }: Dashboard): Ho
     ...home,
     ...summarizeGateway(gateway),
     guardingSensorCount: sensors.filter(isSensorGuarding).length,
+    openSensorCount: sensors.filter(isSensorLeftOpen).length,
     hasUnreviewedAlerts: alerts.length > 0,
   };
 }

@@ -21,6 +21,16 @@ describe("the home list", () => {
     expect(await getSummary(fixture)).toMatchObject({ guardingSensorCount: 2 });
   });
 
+  it("counts an open security sensor but not an open watch-over sensor", async () => {
+    const fixture = await setUpHome();
+    const watchOverSensor = await fixture.home.addSensor({ watchOver: true });
+
+    await fixture.sensor.open();
+    await watchOverSensor.open();
+
+    expect(await getSummary(fixture)).toMatchObject({ guardingSensorCount: 1, openSensorCount: 1 });
+  });
+
   it("flags an alarm until it is reviewed", async () => {
     const fixture = await setUpArmedHome();
     await fixture.sensor.strike();

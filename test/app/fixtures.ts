@@ -34,6 +34,7 @@ export const createHome = (fields: Partial<HomeSummary> = {}) =>
     entryDelayUntil: null,
     gatewayStatus: "online",
     guardingSensorCount: 2,
+    openSensorCount: 0,
     sirenUntil: null,
     sirenAlertId: null,
     ...fields,

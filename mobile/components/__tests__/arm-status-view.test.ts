@@ -9,7 +9,6 @@ const timeFormat = new TimeFormat(createTranslator("en").t, "Asia/Tokyo", "Asia/
 const getView = (fields, isLive = true) =>
   getArmStatusView(createHome({ armChangedAt: toIsoTime(-60), armPendingSince: null, ...fields }), {
     securitySensorCount: 2,
-    openSensorCount: 0,
     isLive,
     timeFormat,
     nowMs: NOW_MS,
@@ -30,6 +29,7 @@ test.each([
   { gatewayStatus: "pairing" },
   { gatewayStatus: null },
   { guardingSensorCount: 0 },
+  { openSensorCount: 1 },
   { sirenUntil: toIsoTime(1) },
   { entryDelayUntil: toIsoTime(1) },
   { entryDelayUntil: toIsoTime(-1) },

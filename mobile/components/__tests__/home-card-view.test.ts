@@ -26,6 +26,7 @@ test.each([
   [{ armPending: true }, "arming"],
   [{ armPending: true, armError: "busy" }, "armFailed"],
   [{ guardingSensorCount: 0 }, "unguarded"],
+  [{ openSensorCount: 1 }, "leftOpen"],
   [{ entryDelayUntil: toIsoTime(10) }, "entryDelay"],
   [{ sirenUntil: toIsoTime(10), gatewayStatus: "offline" }, "alarm"],
 ])("an armed home with %o shows as %s and is not green", (fields, expectedStatus) => {

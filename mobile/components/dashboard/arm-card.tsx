@@ -8,7 +8,6 @@ import { GatewayStatus } from "@/components/dashboard/gateway-status";
 import { HeroCard, IconText, Switch, Text, useAnnouncement } from "@/design-system";
 import { isSilencePending } from "@/domain/alerts";
 import { getRunningDelay, isFuture, toHomeSummary } from "@/domain/protection";
-import { findArmProblems } from "@/domain/sensors";
 import { joinTexts, translateText } from "@/i18n/keys";
 import type { TimeFormat } from "@/i18n/TimeFormat";
 
@@ -36,10 +35,8 @@ export function ArmCard({
   const { gateway, sensors } = dashboard;
   const home = toHomeSummary(dashboard);
   const securitySensorCount = sensors.filter(({ watchOver }) => !watchOver).length;
-  const openSensorCount = findArmProblems(sensors).filter(({ kind }) => kind === "open").length;
   const view = getArmStatusView(home, {
     securitySensorCount,
-    openSensorCount,
     isLive,
     timeFormat,
     nowMs,

@@ -16,8 +16,6 @@ export type ArmStatusView = {
 export type ArmStatusContext = {
   /** The number of sensors that are not in watch-over mode. */
   securitySensorCount: number;
-  /** The number of guarding sensors that are open, where an entry may go undetected. */
-  openSensorCount: number;
   isLive: boolean;
   timeFormat: TimeFormat;
   nowMs: number;
@@ -70,14 +68,18 @@ export function getArmStatusView(home: HomeSummary, context: ArmStatusContext): 
     case "disarmed":
       return { valueKey, details: getStateDetails(home, context) };
     case "guarding":
-      return { valueKey, ...getGuardingView(context), details: getStateDetails(home, context) };
+      return {
+        valueKey,
+        ...getGuardingView(home, context),
+        details: getStateDetails(home, context),
+      };
   }
 }
 
-function getGuardingView({
-  isLive,
-  openSensorCount: count,
-}: ArmStatusContext): Pick<ArmStatusView, "tone" | "headline"> {
+function getGuardingView(
+  { openSensorCount: count }: HomeSummary,
+  { isLive }: ArmStatusContext,
+): Pick<ArmStatusView, "tone" | "headline"> {
   if (!isLive) return {};
   if (count === 0) return { tone: "green" };
   return { tone: "amber", headline: { key: "dashboard.arm.leftOpen", values: { count } } };

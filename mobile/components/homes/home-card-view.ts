@@ -24,13 +24,14 @@ export function getHomeCardView(
   const gatewayStatus =
     !isLive && home.gatewayStatus === "online" ? "unknown" : (home.gatewayStatus ?? "none");
   return {
-    ...getStatusView(protection, home.armState === "armed", isLive),
+    ...getStatusView(home, protection, isLive),
     gatewayIcon: GATEWAY_ICONS[gatewayStatus],
     gatewayKey: `homes.gateway.${gatewayStatus}`,
   };
 }
 
-function getStatusView(protection: Protection, isArmed: boolean, isLive: boolean): StatusView {
+function getStatusView(home: HomeSummary, protection: Protection, isLive: boolean): StatusView {
+  const isArmed = home.armState === "armed";
   switch (protection) {
     case "alarm":
       return { icon: "bell-ring", statusKey: "homes.status.alarm", tone: "red" };
@@ -54,6 +55,9 @@ function getStatusView(protection: Protection, isArmed: boolean, isLive: boolean
     case "unguarded":
       return { icon: "shield-alert", statusKey: "homes.status.unguarded", tone: "amber" };
     case "guarding":
+      if (home.openSensorCount > 0) {
+        return { icon: "shield-alert", statusKey: "homes.status.leftOpen", tone: "amber" };
+      }
       return {
         icon: "lock",
         statusKey: "homes.armState.armed",

@@ -15,6 +15,7 @@ export const homes = {
     armFailed: "Arming failed",
     disarmFailed: "Disarming failed",
     unguarded: "Armed, but no sensor is guarding",
+    leftOpen: "Armed, but a door or window is open",
     unreachable: "Armed, but alerts can't reach you",
   },
   gateway: {

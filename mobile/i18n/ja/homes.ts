@@ -16,6 +16,7 @@ export const homes: Translation<"homes"> = {
     disarming: "解除しています…",
     armFailed: "警戒を開始できませんでした",
     disarmFailed: "解除できませんでした",
+    leftOpen: "警戒中ですが、窓やドアが開いています",
     unguarded: "警戒できるセンサーがありません",
     unreachable: "警戒中ですが通知は届きません",
   },

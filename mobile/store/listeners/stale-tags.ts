@@ -3,6 +3,7 @@ import {
   type Home,
   type HomeEvent,
   isSensorGuarding,
+  isSensorLeftOpen,
   SECOND_MS,
   type Sensor,
 } from "@sillwatch/contract";
@@ -27,7 +28,7 @@ export function getStaleTags({ name, payload }: RealtimeMessage, state: RootStat
         ? [{ type: "Activity" }, ...createTags(payload.id, ["Alert", "History", "EntryRecords"])]
         : [];
     case "sensor:update":
-      return mayChangeGuarding(payload, state) ? [HOMES_TAG] : [];
+      return mayChangeHomeList(payload, state) ? [HOMES_TAG] : [];
     case "event:new":
       return [...getEventTags(payload), ...(mayClockBeAhead(payload, state) ? [HOMES_TAG] : [])];
     case "event:update":
@@ -47,12 +48,15 @@ function hasTimezoneChanged(home: Home, state: RootState): boolean {
   return selectDashboard(state, home.id)?.home.timezone !== home.timezone;
 }
 
-/** The home list shows only whether a home has any guarding sensor, and not how many. */
-function mayChangeGuarding(sensor: Sensor, state: RootState): boolean {
+/** The home list shows only whether a home has any guarding or open sensor, and not how many. */
+function mayChangeHomeList(sensor: Sensor, state: RootState): boolean {
   const home = selectHomesQuery(state).data?.find(({ id }) => id === sensor.homeId);
   const cachedSensors = selectDashboard(state, sensor.homeId)?.sensors ?? [];
   const knownSensors = [sensor, ...cachedSensors.filter(({ id }) => id !== sensor.id)];
-  return knownSensors.some(isSensorGuarding) !== Boolean(home?.guardingSensorCount);
+  return (
+    knownSensors.some(isSensorGuarding) !== Boolean(home?.guardingSensorCount) ||
+    knownSensors.some(isSensorLeftOpen) !== Boolean(home?.openSensorCount)
+  );
 }
 
 /** A clock that has jumped ahead hides a sounding siren, and only a response can set it back. */

@@ -3,6 +3,7 @@ import {
   type Home,
   type HomeSummary,
   isSensorGuarding,
+  isSensorLeftOpen,
   type Role,
   type Sensor,
 } from "@sillwatch/contract";
@@ -22,7 +23,7 @@ import { type EpochMs, toIsoDateTime } from "../time";
 export type HomeOverview = {
   homeId: string;
   role: Role;
-  sensorGroups: (Pick<Sensor, "status" | "watchOver"> & { count: number })[];
+  sensorGroups: (Pick<Sensor, "status" | "watchOver" | "isOpen"> & { count: number })[];
   hasUnreviewedAlerts: boolean;
 };
 
@@ -58,12 +59,12 @@ export function toHomeSummary(
   now: EpochMs,
 ): HomeSummary {
   const gateway = state.gateway && toGateway(state.home, state.gateway, now);
-  const guardingGroups = sensorGroups.filter(isSensorGuarding);
   return {
     ...toHome(state),
     role,
     gatewayStatus: gateway?.status ?? null,
-    guardingSensorCount: guardingGroups.reduce((sum, { count }) => sum + count, 0),
+    guardingSensorCount: sumCounts(sensorGroups.filter(isSensorGuarding)),
+    openSensorCount: sumCounts(sensorGroups.filter(isSensorLeftOpen)),
     hasUnreviewedAlerts,
     sirenUntil: gateway?.sirenUntil ?? null,
     sirenAlertId: gateway?.sirenAlertId ?? null,
@@ -122,4 +123,8 @@ export function toSensor({ home, gateway }: HomeState, sensor: SensorRecord): Se
     lastLevelAt: toIsoDateTime(sensor.lastLevelAt),
     createdAt: toIsoDateTime(sensor.createdAt),
   };
+}
+
+function sumCounts(groups: { count: number }[]): number {
+  return groups.reduce((sum, { count }) => sum + count, 0);
 }

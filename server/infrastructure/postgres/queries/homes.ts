@@ -74,8 +74,9 @@ export function listUserMemberships(
 export function listHomeOverviews(database: Database, userId: string): Promise<HomeOverview[]> {
   const sensorGroups = sql<HomeOverview["sensorGroups"]>`(
     select coalesce(json_agg(sensor_group), '[]') from (
-      select status collate "C", watch_over_since is not null as "watchOver", count(*)
-      from sensors where home_id = memberships.home_id group by 1, 2
+      select status collate "C", watch_over_since is not null as "watchOver",
+        is_open as "isOpen", count(*)
+      from sensors where home_id = memberships.home_id group by 1, 2, 3
     ) as sensor_group)`;
   // The order selects the index `events_unreviewed`; for EXISTS, PostgreSQL may scan the table.
   const hasUnreviewedAlerts = sql<boolean>`(
