@@ -15,7 +15,7 @@ export type HeartbeatRow = GatewayCredentials & {
 
 /**
  * Locks each home first, as every writer does. It skips locked homes, so it needs no lock order.
- * `is true` keeps the planner from scanning the index of online gateways.
+ * `is true` makes the conditions one join filter; given them singly, the planner scans `gateways`.
  */
 const UPDATE_LAST_SEEN_SQL = `
   with heartbeat as materialized (
@@ -34,10 +34,11 @@ const UPDATE_LAST_SEEN_SQL = `
     set last_seen_at = greatest(last_seen_at, "receivedAt"),
       clock_offset_ms = coalesce("clockOffsetMs", clock_offset_ms)
     from heartbeat
-    where home_id = locked_home_id and gateways.serial = heartbeat.serial
-      and (status = 'online') is true and commands::text = '[]'
+    where home_id = locked_home_id and (
+      gateways.serial = heartbeat.serial and status = 'online' and commands::text = '[]'
       and (heartbeat.firmware is null or heartbeat.firmware = gateways.firmware)
       and ("bootId" is null or "bootId" = boot_id)
+    ) is true
     returning gateways.*, ordinality, siren_alert_id, siren_timeout_at
   )
   select ordinality - 1, id, pg_notify('${BROADCAST_CHANNEL}', home_id || ' ' || (
