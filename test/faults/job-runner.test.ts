@@ -89,3 +89,28 @@ test("the runner installs no signal handlers", async () => {
 
   expect(process.listenerCount("SIGTERM")).toBe(listenerCount);
 });
+
+test("a sudden backlog reaches the planner's statistics without autovacuum", async () => {
+  const database = await setUpDatabase();
+  await database.query(`alter table graphile_worker._private_jobs set (autovacuum_enabled = off);
+    select graphile_worker.add_job('other-task') from generate_series(1, 600)`);
+  const query = "select reltuples from pg_class where relname = '_private_jobs'";
+
+  startRunner(database, vi.fn());
+
+  await expect.poll(() => database.query(query), { timeout: 15_000 }).toEqual([{ reltuples: 600 }]);
+});
+
+test("a job runs after the queue's task id sequence has reached its maximum", async () => {
+  const database = await setUpDatabase();
+  await addJob(database);
+  await database.query(
+    "select setval(pg_get_serial_sequence('graphile_worker._private_tasks', 'id'), 2147483647)",
+  );
+  const task = vi.fn();
+
+  await addJob(database);
+  startRunner(database, task);
+
+  await expect.poll(() => task.mock.calls.length, { timeout: 15_000 }).toBe(2);
+});

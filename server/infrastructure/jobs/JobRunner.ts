@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { SECOND_MS } from "@sillwatch/contract";
+import { analyzeNewBacklog } from "./queue-statistics";
 import { recordRunnerHeartbeat, recoverJobs } from "./runner-liveness";
 import { WorkerGroup, type WorkerGroupOptions } from "./WorkerGroup";
 
@@ -33,6 +34,7 @@ export class JobRunner {
     try {
       await recordRunnerHeartbeat(pool, this.#id, workerPoolIds);
       await recoverJobs(pool);
+      await analyzeNewBacklog(pool);
     } catch (error) {
       this.#group.reportFault(error);
     }

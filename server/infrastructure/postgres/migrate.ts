@@ -38,7 +38,11 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
 }
 
 async function applyMigrations(pool: pg.Pool): Promise<void> {
-  await runMigrations({ pgPool: pool, logger: new WorkerLogger(() => () => {}) });
+  await runMigrations({
+    pgPool: pool,
+    schema: "graphile_worker",
+    logger: new WorkerLogger(() => () => {}),
+  });
   const provider = { getMigrations: async () => MIGRATIONS };
   const { error } = await new Migrator({ db: createDatabase(pool), provider }).migrateToLatest();
   if (error) throw error;

@@ -33,4 +33,7 @@ export const DELIVERY_MIGRATION = `
     worker_pool_ids text[] not null,
     last_seen_at timestamptz not null
   );
+
+  -- Each add_jobs call discards a value of this 32-bit sequence. At its end, every alarm would fail.
+  alter table graphile_worker._private_tasks alter column id set cycle;
 `;
