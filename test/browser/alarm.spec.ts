@@ -150,3 +150,19 @@ test("other members see a review's note", async ({ page, server, openApp }) => {
   await expect(page.getByText(/^By Member/)).toBeVisible();
   await expect(page.getByText("A ball hit the <b>glass</b>")).toBeVisible();
 });
+
+test("a long incident shows three alarms until the user asks for more", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { home, owner, sensor } = await createAlarm(server);
+  for (let index = 0; index < 4; index += 1) await sensor.strike();
+  const [{ id: alertId }] = await home.getEvents("impact");
+  await openApp(owner, { path: `alerts/${alertId}` });
+  await expect(page.getByText("Impact · alarm")).toHaveCount(3);
+
+  await getButton(page, "Show 2 more").click();
+
+  await expect(page.getByText("Impact · alarm")).toHaveCount(5);
+});

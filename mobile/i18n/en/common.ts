@@ -3,6 +3,7 @@ export const common = {
   back: "Back",
   cancel: "Cancel",
   close: "Close",
+  showMore: "Show {{count}} more",
   done: "Done",
   loading: "Loading",
   remove: "Remove",

@@ -60,7 +60,7 @@ export const dashboard = {
       pairing: "Not paired: it will not sound the alarm",
     },
   },
-  alerts: { title: "To review", showAll: "Show {{count}} more" },
+  alerts: { title: "To review" },
   notices: {
     denied: "Alerts will not arrive",
     deniedDetail: "Notifications are off for Sillwatch. Allow them in this device's settings.",

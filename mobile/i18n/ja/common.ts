@@ -5,6 +5,7 @@ export const common: Translation<"common"> = {
   back: "戻る",
   cancel: "キャンセル",
   close: "閉じる",
+  showMore: "ほか{{count}}件を表示",
   done: "完了",
   loading: "読み込み中",
   remove: "削除",

@@ -57,7 +57,7 @@ export const dashboard: Translation<"dashboard"> = {
       pairing: "未接続のため、警報は鳴りません",
     },
   },
-  alerts: { title: "未確認のアラート", showAll: "ほか{{count}}件を表示" },
+  alerts: { title: "未確認のアラート" },
   notices: {
     denied: "アラートが届きません",
     deniedDetail: "Sillwatchの通知がオフになっています。端末の設定で許可してください。",

@@ -5,6 +5,7 @@ import { AlertHero } from "@/components/alerts/alert-hero";
 import { AlertNotes } from "@/components/alerts/alert-notes";
 import { AlertStats } from "@/components/alerts/alert-stats";
 import { DeliveryList } from "@/components/alerts/delivery-list";
+import { CollapsedList } from "@/components/collapsed-list";
 import { EventRow } from "@/components/events/event-row";
 import { SectionLabel } from "@/design-system";
 import type { SirenState } from "@/domain/alerts";
@@ -39,9 +40,12 @@ export function AlertDetail({
       {incidentEvents.length > 1 && (
         <>
           <SectionLabel>{t("alert.incident")}</SectionLabel>
-          {incidentEvents.map((event) => (
-            <EventRow key={event.id} event={event} showsSeconds {...viewer} />
-          ))}
+          <CollapsedList
+            items={incidentEvents}
+            renderItem={(event) => (
+              <EventRow key={event.id} event={event} showsSeconds {...viewer} />
+            )}
+          />
         </>
       )}
       <DeliveryList deliveries={alert.deliveries} />
