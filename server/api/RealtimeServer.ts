@@ -1,5 +1,5 @@
 import type { Server as HttpServer } from "node:http";
-import type { ClientToServerEvents, ServerToClientEvents } from "@sillwatch/contract";
+import { type ClientToServerEvents, LIMITS, type ServerToClientEvents } from "@sillwatch/contract";
 import { Server, type Socket } from "socket.io";
 import { type Broadcast, createHomeBroadcast } from "../domain/broadcast";
 import { RefusalError } from "../domain/RefusalError";
@@ -15,7 +15,6 @@ import { getBearerToken } from "./request-headers";
 type SocketData = SessionUser & { revocationCount: number };
 type AppSocket = Socket<ClientToServerEvents, ServerToClientEvents, never, SocketData>;
 
-const MAX_CLIENT_MESSAGE_BYTES = 128 * 1024;
 const HOME_ROOM_PREFIX = "home:";
 
 const getHomeRoom = (homeId: string): string => `${HOME_ROOM_PREFIX}${homeId}`;
@@ -34,7 +33,7 @@ export class RealtimeServer implements BroadcastSubscriber {
     this.#io = new Server(httpServer, {
       serveClient: false,
       cors: { origin: "*" },
-      maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
+      maxHttpBufferSize: LIMITS.bodyBytes,
     });
     this.#io.use((socket, next) => {
       this.#authenticateSocket(socket).then(

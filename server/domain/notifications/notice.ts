@@ -1,4 +1,4 @@
-import type { PushPayload } from "@sillwatch/contract";
+import { isAlert, type PushPayload } from "@sillwatch/contract";
 import type { Notice } from "../home/decision";
 import type { EventRecord } from "../home/state";
 
@@ -34,7 +34,8 @@ export function getAlertId(event: Pick<NoticeEvent, "id" | "incidentId">): strin
 }
 
 export function isAlarmOrInactivity(event: Pick<NoticeEvent, "type" | "incidentId">): boolean {
-  return event.incidentId !== null || event.type === "inactivity";
+  const { type, incidentId } = event;
+  return type !== "test" && isAlert({ type, alarm: incidentId !== null });
 }
 
 /** A test alert is urgent, so that it sounds on the phone as an alarm would. */
