@@ -4,8 +4,9 @@ export type EventOrder = Pick<HomeEvent, "id" | "occurredAt">;
 
 /** Sorts as the server pages: by `occurredAt`, then by `id`, both descending. */
 export function compareNewestFirst(left: EventOrder, right: EventOrder): number {
-  const timeDifference = Date.parse(right.occurredAt) - Date.parse(left.occurredAt);
-  if (timeDifference !== 0 || left.id === right.id) return timeDifference;
+  // The server's UTC timestamps have one length, so they sort as text.
+  if (left.occurredAt !== right.occurredAt) return left.occurredAt < right.occurredAt ? 1 : -1;
+  if (left.id === right.id) return 0;
   return left.id < right.id ? 1 : -1;
 }
 

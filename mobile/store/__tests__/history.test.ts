@@ -40,6 +40,15 @@ test("paging down evicts the newest pages", async () => {
   expect(hasNewer).toBe(true);
 });
 
+test("an eviction keeps the identity of the remaining events", async () => {
+  const device = await startPastFirstPage();
+  const previousEvents = new Set(getWindow(device).events);
+
+  await device.store.dispatch(getHistory.initiate(HOME_ARGS, { direction: "forward" }));
+
+  expect(getWindow(device).events.filter((event) => !previousEvents.has(event))).toHaveLength(2);
+});
+
 test("paging back up after new events leaves no gap", async () => {
   const device = await startPastFirstPage();
   serveHistory(device, 103);

@@ -30,6 +30,8 @@ export const historyApi = api.injectEndpoints({
         getPreviousPageParam: (_page, _pages, cursors: CursorStack | undefined) =>
           cursors?.length ? cursors.slice(0, -1) : undefined,
       },
+      // It compares pages by index, so each eviction would copy every event and render every row.
+      structuralSharing: false,
       providesTags: provideHomeTag("History"),
       async onQueryStarted({ homeId }, { dispatch, queryFulfilled }): Promise<void> {
         const response = await queryFulfilled.catch(() => null);
