@@ -1,3 +1,4 @@
+import { weakMapMemoize } from "@reduxjs/toolkit";
 import {
   type Dashboard,
   type Home,
@@ -15,6 +16,10 @@ import type { RootState } from "@/store/types";
 
 const HOMES_TAG: Tag = { type: "Homes" };
 const MAX_EVENT_AGE_MS = 5 * SECOND_MS;
+
+const getDashboardSelector = weakMapMemoize((homeId: string) =>
+  homesApi.endpoints.getDashboard.select({ homeId }),
+);
 
 /** Returns the queries that `message` affects in ways that only the server can compute. */
 export function getStaleTags({ name, payload }: RealtimeMessage, state: RootState): Tag[] {
@@ -65,7 +70,7 @@ function mayClockBeAhead({ receivedAt }: HomeEvent, state: RootState): boolean {
 }
 
 function selectDashboard(state: RootState, homeId: string): Dashboard | undefined {
-  return homesApi.endpoints.getDashboard.select({ homeId })(state).data;
+  return getDashboardSelector(homeId)(state).data;
 }
 
 function createTags(id: string, types: TagType[]): Tag[] {

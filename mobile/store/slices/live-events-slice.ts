@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSlice, current, type PayloadAction } from "@reduxjs/toolkit";
 import type { HomeEvent } from "@sillwatch/contract";
 import { applyEventUpdate } from "@/domain/events";
 import { messagesReceived } from "@/store/actions";
@@ -25,9 +25,14 @@ export const liveEventsSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(messagesReceived, (state, { payload: messages }) => {
+        // Searching the draft would create a proxy for every recorded event.
+        let eventsByHome = current(state);
         for (const { name, payload } of messages) {
-          if (name === "event:new" || name === "event:update") recordEvent(state, payload);
+          if (name !== "event:new" && name !== "event:update") continue;
+          const events = recordEvent(eventsByHome[payload.homeId] ?? [], payload);
+          eventsByHome = { ...eventsByHome, [payload.homeId]: events };
         }
+        return eventsByHome;
       })
       .addCase(homeRemoved, (state, { payload: homeId }) => {
         delete state[homeId];
@@ -41,9 +46,7 @@ export const liveEventsSlice = createSlice({
 export const { liveEventsTrimmed } = liveEventsSlice.actions;
 export const { selectLiveEvents } = liveEventsSlice.selectors;
 
-function recordEvent(state: Record<string, HomeEvent[]>, event: HomeEvent): void {
-  const events = state[event.homeId] ?? [];
-  const recordedEvent = events.find(({ id }) => id === event.id);
-  if (recordedEvent) Object.assign(recordedEvent, applyEventUpdate(recordedEvent, event));
-  else state[event.homeId] = [...events, event];
+function recordEvent(events: HomeEvent[], update: HomeEvent): HomeEvent[] {
+  if (!events.some(({ id }) => id === update.id)) return [...events, update];
+  return events.map((event) => (event.id === update.id ? applyEventUpdate(event, update) : event));
 }
