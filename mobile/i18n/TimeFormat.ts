@@ -8,7 +8,7 @@ import {
   SECOND_MS,
 } from "@sillwatch/contract";
 import type { TFunction } from "i18next";
-import type { Moment } from "moment";
+import type { MomentZone } from "moment";
 import { moment } from "@/i18n/moment";
 
 /** An ISO 8601 string, or epoch milliseconds. */
@@ -22,17 +22,20 @@ const JUST_NOW_BELOW_MS = 5 * SECOND_MS;
 /** Formats times in a home's zone, and labels them when the device's clock reads differently. */
 export class TimeFormat {
   private readonly t: TFunction;
-  private readonly deviceTimezone: string;
+  /** Null for a zone that the bundled data lacks, which then counts as UTC. */
+  private readonly homeZone: MomentZone | null;
+  private readonly deviceZone: MomentZone | null;
   readonly timezone: string;
 
   constructor(t: TFunction, timezone: string, deviceTimezone: string) {
     this.t = t;
     this.timezone = timezone;
-    this.deviceTimezone = deviceTimezone;
+    this.homeZone = moment.tz.zone(timezone);
+    this.deviceZone = moment.tz.zone(deviceTimezone);
   }
 
   toLocalDate(instant: Instant): LocalDate {
-    return this.toHomeTime(instant).format("YYYY-MM-DD");
+    return this.toHomeTime(instant).date;
   }
 
   /** "14:30", or "14:30 JST". */
@@ -44,15 +47,16 @@ export class TimeFormat {
 
   /** "14:30", for a caller that shows the zone label separately. */
   formatClockTime(instant: Instant, { seconds }: TimeOptions = {}): string {
-    return this.toHomeTime(instant).format(seconds ? "HH:mm:ss" : "HH:mm");
+    const pattern = seconds ? "HH:mm:ss" : "HH:mm";
+    return this.toHomeTime(instant).time.slice(0, pattern.length);
   }
 
   /** "JST", or undefined when the device's clock reads the same. */
   getZoneLabel(instant: Instant): string | undefined {
-    const homeTime = this.toHomeTime(instant);
-    const isSameClock =
-      homeTime.utcOffset() === moment.tz(new Date(instant), this.deviceTimezone).utcOffset();
-    return isSameClock ? undefined : homeTime.zoneAbbr().replace(/^[+-]/, "UTC$&");
+    const timeMs = new Date(instant).getTime();
+    const isSameClock = getOffsetMs(this.homeZone, timeMs) === getOffsetMs(this.deviceZone, timeMs);
+    if (isSameClock) return undefined;
+    return this.homeZone?.abbr(timeMs).replace(/^[+-]/, "UTC$&") ?? "UTC";
   }
 
   /** "14:30" today, and otherwise "Mar 2, 14:30". */
@@ -65,8 +69,8 @@ export class TimeFormat {
 
   /** "Mar 2", with the year when it is not the current one. */
   formatDate(date: LocalDate, nowMs: number): string {
-    const day = moment.utc(date);
-    const isCurrentYear = day.year() === this.toHomeTime(nowMs).year();
+    const day = moment.utc(Date.parse(date));
+    const isCurrentYear = this.toLocalDate(nowMs).startsWith(`${day.year()}-`);
     return day.format(this.t(`common.time.patterns.${isCurrentYear ? "date" : "dateWithYear"}`));
   }
 
@@ -77,7 +81,7 @@ export class TimeFormat {
 
   /** "Today", "Yesterday" or "Sun, Mar 2". */
   formatDay(date: LocalDate, nowMs: number): string {
-    const ageInDays = moment.utc(this.toLocalDate(nowMs)).diff(moment.utc(date), "days");
+    const ageInDays = (Date.parse(this.toLocalDate(nowMs)) - Date.parse(date)) / DAY_MS;
     if (ageInDays === 0) return this.t("common.time.today");
     if (ageInDays === 1) return this.t("common.time.yesterday");
     const weekday = this.formatWeekday(date);
@@ -85,7 +89,7 @@ export class TimeFormat {
   }
 
   formatWeekday(date: LocalDate): string {
-    return this.t(`common.time.weekdays.${WEEKDAYS[moment.utc(date).day()] ?? "sun"}`);
+    return this.t(`common.time.weekdays.${WEEKDAYS[new Date(date).getUTCDay()] ?? "sun"}`);
   }
 
   formatMonth(month: LocalMonth): string {
@@ -116,9 +120,12 @@ export class TimeFormat {
     return ageMs < MINUTE_MS ? this.t("common.time.justNow") : this.formatAge(instant, nowMs);
   }
 
-  /** `Date` parses ISO 8601 several times faster than moment. */
-  private toHomeTime(instant: Instant): Moment {
-    return moment.tz(new Date(instant), this.timezone);
+  /** Runs for each row of a list, where a zoned moment would cost several times as much. */
+  private toHomeTime(instant: Instant): { date: LocalDate; time: string } {
+    const timeMs = new Date(instant).getTime();
+    const wallClock = new Date(timeMs + getOffsetMs(this.homeZone, timeMs));
+    const [date = "", time = ""] = wallClock.toISOString().split("T");
+    return { date, time };
   }
 }
 
@@ -126,4 +133,9 @@ export class TimeFormat {
 export function formatCountdown(remainingMs: number): string {
   const seconds = Math.ceil(Math.max(0, remainingMs) / SECOND_MS);
   return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
+}
+
+/** Positive east of UTC, whereas moment's zones count minutes west of it. */
+function getOffsetMs(zone: MomentZone | null, timeMs: number): number {
+  return -(zone?.utcOffset(timeMs) ?? 0) * MINUTE_MS;
 }

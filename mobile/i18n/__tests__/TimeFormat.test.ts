@@ -1,4 +1,5 @@
 import { DAY_MS } from "@sillwatch/contract";
+import fc from "fast-check";
 import { expect, test } from "vitest";
 import { createTranslator } from "@/i18n/create-translator";
 import { moment } from "@/i18n/moment";
@@ -13,6 +14,7 @@ test.each([
   ["Asia/Tokyo", "12:00"],
   ["America/New_York", "22:00 EST"],
   ["Asia/Dubai", "07:00 UTC+04"],
+  ["Unknown/Zone", "03:00 UTC"],
 ])("a phone in Tokyo shows a time of a home in %s as %s", (timezone, expected) => {
   expect(createFormat(timezone).formatTime(NOW_MS)).toBe(expected);
 });
@@ -31,6 +33,19 @@ test.each([
   ["ja", "2027-02-28", "2月28日（日）"],
 ])("in %s, the day %s reads as %s", (language, date, expected) => {
   expect(createFormat("Asia/Tokyo", language).formatDay(date, NOW_MS)).toBe(expected);
+});
+
+test("dates and times agree with moment's in every zone", () => {
+  const zones = fc.constantFrom(...moment.tz.names());
+  const timesMs = fc.integer({ min: NOW_MS - 400 * DAY_MS, max: NOW_MS + 400 * DAY_MS });
+  fc.assert(
+    fc.property(zones, timesMs, (zone, timeMs) => {
+      const format = createFormat(zone);
+      const time = format.formatClockTime(timeMs, { seconds: true });
+      const expected = moment.tz(timeMs, zone).format("YYYY-MM-DD HH:mm:ss");
+      expect(`${format.toLocalDate(timeMs)} ${time}`).toBe(expected);
+    }),
+  );
 });
 
 test("the day the clocks go back has 25 hours", () => {
