@@ -113,7 +113,7 @@ export const RADII = {
 export const SIZES = { target: 44, control: 56, row: 64, alarmButton: 80, column: 560 } as const;
 
 export const TRANSITIONS = {
-  fill: { transitionProperty: "width", transitionDuration: "500ms" },
+  fill: { transitionProperty: "transform", transitionDuration: "500ms" },
   thumb: { transitionProperty: "transform", transitionDuration: "300ms" },
 } as const;
 

@@ -1,6 +1,6 @@
 import { type HomeEvent, isAlert } from "@sillwatch/contract";
 import { memo, type ReactElement } from "react";
-import { type LayoutChangeEvent, View } from "react-native";
+import { type LayoutChangeEvent, StyleSheet, View } from "react-native";
 import { EventRow } from "@/components/events/event-row";
 import { layout, RADII, SectionLabel, SIZES, Surface } from "@/design-system";
 import type { HistorySlot } from "@/domain/history-slots";
@@ -23,8 +23,9 @@ export const HistoryRow = memo(function HistoryRow({
   event,
   nowMs,
   rowHeights,
+  userId,
+  timeFormat,
   onOpenAlert,
-  ...rowProps
 }: HistoryRowProps): ReactElement {
   function recordHeight({ nativeEvent }: LayoutChangeEvent): void {
     const { height } = nativeEvent.layout;
@@ -32,24 +33,22 @@ export const HistoryRow = memo(function HistoryRow({
     if (height > 0) rowHeights.set(slot.id, height);
   }
 
+  const placeholderHeight = event ? undefined : (rowHeights.get(slot.id) ?? SIZES.row);
   return (
-    <View style={layout.stack}>
-      {slot.isFirstOfDay && (
-        <SectionLabel>{rowProps.timeFormat.formatDay(slot.date, nowMs)}</SectionLabel>
+    <View style={[layout.stack, { height: placeholderHeight }]} onLayout={recordHeight}>
+      {slot.isFirstOfDay && <SectionLabel>{timeFormat.formatDay(slot.date, nowMs)}</SectionLabel>}
+      {event ? (
+        <EventRow
+          event={event}
+          userId={userId}
+          timeFormat={timeFormat}
+          onPress={isAlert(event) ? onOpenAlert : undefined}
+        />
+      ) : (
+        <Surface style={styles.placeholder} />
       )}
-      <View onLayout={recordHeight}>
-        {event ? (
-          <EventRow
-            event={event}
-            onPress={isAlert(event) ? onOpenAlert : undefined}
-            {...rowProps}
-          />
-        ) : (
-          <Surface
-            style={{ height: rowHeights.get(slot.id) ?? SIZES.row, borderRadius: RADII.row }}
-          />
-        )}
-      </View>
     </View>
   );
 });
+
+const styles = StyleSheet.create({ placeholder: { flex: 1, borderRadius: RADII.row } });

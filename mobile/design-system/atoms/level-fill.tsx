@@ -5,13 +5,14 @@ import { TRANSITIONS } from "@/design-system/tokens";
 
 type LevelFillProps = { fraction: number; color: string };
 
-/** Fills `fraction` (0 to 1) of its parent from the left. */
+/** Fills `fraction` (0 to 1) of its parent from the left. The parent clips the rest. */
 export function LevelFill({ fraction, color }: LevelFillProps): ReactElement {
   const transition = useReducedMotion() ? undefined : TRANSITIONS.fill;
-  const percent = convertToPercent(fraction);
+  // Unlike a width, a transform animates without a layout pass on each frame.
+  const transform = [{ translateX: `${convertToPercent(fraction) - 100}%` as const }];
   return (
     <AnimatedView
-      style={[styles.fill, { width: `${percent}%`, backgroundColor: color }, transition]}
+      style={[StyleSheet.absoluteFill, { transform, backgroundColor: color }, transition]}
     />
   );
 }
@@ -19,5 +20,3 @@ export function LevelFill({ fraction, color }: LevelFillProps): ReactElement {
 export function convertToPercent(fraction: number): number {
   return Math.min(100, Math.max(0, fraction * 100));
 }
-
-const styles = StyleSheet.create({ fill: { position: "absolute", top: 0, bottom: 0, left: 0 } });

@@ -43,7 +43,7 @@ export function Surface({
   const fillTone = tone ?? level?.tone;
   const isInset = useContext(BackgroundContext) === "card" && fillTone === undefined;
   const surfaceStyle = [
-    styles.surface,
+    (striped || level) && styles.clipped,
     { backgroundColor: tone ? palette.fill[tone] : surfaceColor },
     style,
   ];
@@ -75,7 +75,7 @@ function SurfaceLevel({ fraction, tone }: Level): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  surface: { overflow: "hidden" },
+  clipped: { overflow: "hidden" },
   levelBar: {
     position: "absolute",
     right: SPACING.row,
