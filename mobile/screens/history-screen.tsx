@@ -1,8 +1,9 @@
-import { MINUTE_MS } from "@sillwatch/contract";
-import { type ReactElement, useCallback, useMemo, useState } from "react";
+import { type LocalDate, MINUTE_MS } from "@sillwatch/contract";
+import { type ReactElement, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { HistoryEmptyState } from "@/components/history/history-empty-state";
 import { Button, IconButton } from "@/design-system";
+import type { HistoryFilter } from "@/domain/history";
 import { type HistorySelection, toDateRange } from "@/domain/history-selection";
 import { HistoryExport } from "@/screens/history/history-export";
 import { HistoryFilters } from "@/screens/history/history-filters";
@@ -25,25 +26,16 @@ export function HistoryScreen({ homeId }: TabScreenProps): ReactElement {
   const today = timeFormat.toLocalDate(nowMs);
 
   const [selection, setSelection] = useState<HistorySelection>({});
-  const { type, sensor, member, dates } = selection;
-  const { from, to } = toDateRange(dates, today);
-  const filter = useMemo(
-    () => ({ type, sensor, member, from, to }),
-    [type, sensor, member, from, to],
-  );
-
+  const filter = useFilter(selection, today);
   const history = useHistory(homeId, filter);
   const { slots, listProps, scrollToNewest } = useHistoryList(history, timeFormat);
   const renderSlot = useSlotRenderer(history.data, timeFormat, nowMs);
   const count = history.heldBackCount;
 
-  const changeSelection = useCallback(
-    (nextSelection: HistorySelection) => {
-      setSelection(nextSelection);
-      scrollToNewest();
-    },
-    [scrollToNewest],
-  );
+  function changeSelection(nextSelection: HistorySelection): void {
+    setSelection(nextSelection);
+    scrollToNewest();
+  }
 
   return (
     <ListScreenShell
@@ -96,4 +88,11 @@ export function HistoryScreen({ homeId }: TabScreenProps): ReactElement {
       }
     />
   );
+}
+
+/** Returns the same object until one of its values changes. */
+function useFilter(selection: HistorySelection, today: LocalDate): HistoryFilter {
+  const { type, sensor, member, dates } = selection;
+  const { from, to } = toDateRange(dates, today);
+  return useMemo(() => ({ type, sensor, member, from, to }), [type, sensor, member, from, to]);
 }

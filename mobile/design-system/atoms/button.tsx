@@ -25,7 +25,7 @@ type ButtonProps = ControlState & {
   variant?: ButtonVariant;
   /** Omitted when large text needs its space. */
   icon?: IconName;
-  /** A 44-high button for use inside a row, card or banner. */
+  /** A 44-high button for use inside a row, card or banner. A link is compact by default. */
   compact?: boolean;
 };
 
@@ -33,18 +33,19 @@ export function Button({
   label,
   variant = "primary",
   icon,
-  compact = variant === "link",
+  compact,
   ...controlProps
 }: ButtonProps): ReactElement {
   const styles = useThemedStyles(createStyles);
   const isStacked = useIsStacked();
   const color = CONTENT_COLORS[variant];
   const isAlarm = variant === "alarm";
-  const textVariant = compact ? "control" : "button";
+  const isCompact = compact ?? variant === "link";
+  const textVariant = isCompact ? "control" : "button";
   return (
     <Touchable
       aria-label={label}
-      style={[styles.base, compact && styles.compact, styles[variant]]}
+      style={[styles.base, isCompact && styles.compact, styles[variant]]}
       {...controlProps}
     >
       {controlProps.busy ? (

@@ -23,11 +23,12 @@ export function ToggleTrack({
   value,
   size = "regular",
   busy,
-  thumbContent = value && <Icon name="check" size={16} />,
+  thumbContent,
 }: ToggleTrackProps): ReactElement {
   const palette = usePalette();
   const transition = useReducedMotion() ? undefined : TRANSITIONS.thumb;
   const { width, thumbSize, padding } = DIMENSIONS[size];
+  const content = thumbContent ?? (value && <Icon name="check" size={16} />);
   const thumbStyle = {
     width: thumbSize,
     height: thumbSize,
@@ -43,7 +44,7 @@ export function ToggleTrack({
       ]}
     >
       <AnimatedView style={[styles.thumb, thumbStyle, transition]}>
-        {busy ? <Spinner /> : thumbContent}
+        {busy ? <Spinner /> : content}
       </AnimatedView>
     </View>
   );

@@ -34,8 +34,8 @@ export function Banner({
   message,
   maxMessageLines,
   detail,
-  icon = DEFAULT_ICONS[tone],
-  announce = tone === "red",
+  icon,
+  announce,
   onPress,
   action,
 }: BannerProps): ReactElement {
@@ -43,12 +43,13 @@ export function Banner({
   const isStacked = useIsStacked();
   const fontScale = useFontScale();
   const lineLimit = maxMessageLines && Math.ceil(maxMessageLines * fontScale);
-  useAnnouncement(announce ? message : undefined);
+  const isAnnounced = announce ?? tone === "red";
+  useAnnouncement(isAnnounced ? message : undefined);
   return (
     <Surface tone={tone} onPress={onPress} style={[styles.banner, isStacked && layout.row]}>
-      {!isStacked && <Icon name={icon} size={22} color={color} />}
+      {!isStacked && <Icon name={icon ?? DEFAULT_ICONS[tone]} size={22} color={color} />}
       <View style={styles.content}>
-        <View role={announce ? "alert" : undefined}>
+        <View role={isAnnounced ? "alert" : undefined}>
           <Text variant="control" color={color} numberOfLines={lineLimit}>
             {message}
           </Text>

@@ -7,6 +7,7 @@ import { selectDeviceTimezone } from "@/store/slices/preferences-slice";
 
 /** Returns the server's time in epoch milliseconds, and renders again every `intervalMs`. */
 export function useServerNow(intervalMs: number): number {
+  "use no memo";
   const offsetMs = useAppSelector(selectServerOffsetMs);
   const [, tick] = useReducer((tickCount: number) => tickCount + 1, 0);
   useEffect(() => {
