@@ -4,7 +4,10 @@ import { Server, type Socket } from "socket.io";
 import { type Broadcast, createHomeBroadcast } from "../domain/broadcast";
 import { RefusalError } from "../domain/RefusalError";
 import { toGateway } from "../domain/views/home-view";
-import type { BroadcastSubscriber } from "../infrastructure/postgres/broadcast-channel";
+import type {
+  BroadcastListener,
+  BroadcastSubscriber,
+} from "../infrastructure/postgres/BroadcastListener";
 import { readSessionHomeIds } from "../infrastructure/postgres/queries/access";
 import type { SessionUser } from "../services/access";
 import type { ServiceContext } from "../services/context";
@@ -29,6 +32,7 @@ export class RealtimeServer implements BroadcastSubscriber {
     httpServer: HttpServer,
     private readonly context: ServiceContext,
     private readonly authenticator: Authenticator,
+    private readonly listener: BroadcastListener,
   ) {
     this.#io = new Server(httpServer, {
       serveClient: false,
@@ -48,6 +52,9 @@ export class RealtimeServer implements BroadcastSubscriber {
         const ok = await this.#joinHomes(socket, [homeIds].flat()).catch(() => false);
         if (typeof acknowledge === "function") acknowledge({ ok });
       });
+    });
+    this.#io.sockets.adapter.on("delete-room", (room: string) => {
+      void this.#updateSubscriptions(toHomeIds([room]));
     });
   }
 
@@ -79,7 +86,7 @@ export class RealtimeServer implements BroadcastSubscriber {
     }
   }
 
-  /** Applies the removals and sign-outs that were missed, and makes every client refetch. */
+  /** Applies the missed removals and sign-outs, subscribes again, and makes every client refetch. */
   async resynchronize(): Promise<void> {
     const sockets = [...this.#io.sockets.sockets.values()];
     const sessionIds = sockets.map(({ data }) => data.sessionId);
@@ -90,10 +97,13 @@ export class RealtimeServer implements BroadcastSubscriber {
         socket.disconnect(true);
         continue;
       }
-      for (const homeId of listJoinedHomeIds(socket)) {
+      for (const homeId of toHomeIds(socket.rooms)) {
         if (!allowedHomeIds.includes(homeId)) revokeHomeAccess(socket, homeId);
       }
-      socket.emit("cache:invalidate", {});
+      // Not awaited, so that a locked home holds up no other home's broadcasts.
+      void this.#updateSubscriptions(toHomeIds(socket.rooms)).then(() =>
+        socket.emit("cache:invalidate", {}),
+      );
     }
   }
 
@@ -120,7 +130,12 @@ export class RealtimeServer implements BroadcastSubscriber {
     if (!homeIds.every((id) => allowedHomeIds.has(id))) return false;
 
     socket.join(homeIds.map(getHomeRoom));
+    await this.#updateSubscriptions([...new Set(homeIds)]);
     return true;
+  }
+
+  async #updateSubscriptions(homeIds: string[]): Promise<void> {
+    await Promise.all(homeIds.map((homeId) => this.listener.updateSubscription(homeId)));
   }
 
   #listSockets(room: string): AppSocket[] {
@@ -135,8 +150,8 @@ function revokeHomeAccess(socket: AppSocket, homeId: string): void {
   socket.emit("home:removed", { homeId });
 }
 
-function listJoinedHomeIds(socket: AppSocket): string[] {
-  return [...socket.rooms]
+function toHomeIds(rooms: Iterable<string>): string[] {
+  return [...rooms]
     .filter((room) => room.startsWith(HOME_ROOM_PREFIX))
     .map((room) => room.slice(HOME_ROOM_PREFIX.length));
 }

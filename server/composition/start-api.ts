@@ -1,11 +1,12 @@
 import { Authenticator } from "../api/Authenticator";
 import { createApp } from "../api/create-app";
 import { RealtimeServer } from "../api/RealtimeServer";
-import { BroadcastListener } from "../infrastructure/postgres/broadcast-channel";
+import { BroadcastListener } from "../infrastructure/postgres/BroadcastListener";
 import { createLookupPool } from "../infrastructure/postgres/pool";
 import type { ServiceContext } from "../services/context";
 import { CommandPoller } from "../services/gateway-link/CommandPoller";
 import { MessageReceiver } from "../services/gateway-link/MessageReceiver";
+import type { OutboxRelay } from "../services/notifications/OutboxRelay";
 import type { CleanupStack } from "./CleanupStack";
 import type { Settings } from "./settings";
 
@@ -16,6 +17,7 @@ const GATEWAY_POOL_SIZE = 4;
 export async function startApi(
   context: ServiceContext,
   settings: Settings,
+  outboxRelay: OutboxRelay,
   cleanups: CleanupStack,
 ): Promise<{ url: string; isDatabaseConnected(): boolean }> {
   const { clock, log, metrics } = context;
@@ -24,14 +26,16 @@ export async function startApi(
   const gatewayPool = createLookupPool(databaseUrl, GATEWAY_POOL_SIZE);
   cleanups.add(() => gatewayPool.end());
   const poller = new CommandPoller(gatewayPool, clock);
-  const gatewayLink = { receiver: new MessageReceiver(gatewayPool, clock), poller };
+  const gatewayLink = { receiver: new MessageReceiver(gatewayPool, clock, outboxRelay), poller };
 
   const authenticator = new Authenticator(context, trustProxy);
+  const listener = new BroadcastListener(databaseUrl, log);
   const isDatabaseConnected = (): boolean => listener.isConnected;
   const monitoring = { isDatabaseConnected, metrics, metricsToken };
   const app = createApp({ context, authenticator, gatewayLink, monitoring, webAppDirectory });
-  const realtime = new RealtimeServer(app.server, context, authenticator);
-  const listener = new BroadcastListener(databaseUrl, [poller, realtime], log);
+  const realtime = new RealtimeServer(app.server, context, authenticator, listener);
+  listener.addSubscriber(poller);
+  listener.addSubscriber(realtime);
   app.addHook("preClose", async () => {
     poller.close();
     realtime.close();

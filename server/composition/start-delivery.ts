@@ -1,66 +1,81 @@
 import type { Task } from "graphile-worker";
+import type pg from "pg";
 import { JobRunner } from "../infrastructure/jobs/JobRunner";
 import { getJobAttempt, type JobAttempt } from "../infrastructure/jobs/job-spec";
 import { MAIL_TASKS, NOTICE_TASKS } from "../infrastructure/jobs/notice-jobs";
 import type { WorkerPoolSpec } from "../infrastructure/jobs/worker-pool";
 import { Mailer, SMTP_CONNECTION_COUNT } from "../infrastructure/mail/Mailer";
 import { createDatabase } from "../infrastructure/postgres/database";
+import { createRecipientReader } from "../infrastructure/postgres/queries/recipients";
 import type { ServiceContext } from "../services/context";
-import type { DeliveryContext } from "../services/notifications/delivery-context";
+import type { DeliveryContext, MailContext } from "../services/notifications/delivery-context";
 import { registerDeliveryMetrics } from "../services/notifications/delivery-metrics";
+import { MailThrottle } from "../services/notifications/MailThrottle";
 import {
   queueNoticeMails,
   sendAccountMail,
   sendNoticeMail,
 } from "../services/notifications/mail-tasks";
+import { OutboxRelay } from "../services/notifications/OutboxRelay";
 import { PUSH_WORKER_COUNT, PushDispatcher } from "../services/notifications/PushDispatcher";
 import { pushNotices } from "../services/notifications/push-task";
 import { SentDeliveryCache } from "../services/notifications/SentDeliveryCache";
+import type { CleanupStack } from "./CleanupStack";
 import type { Settings } from "./settings";
 
 type TaskHandler<Payload> = (
-  context: DeliveryContext,
+  context: MailContext,
   payload: Payload,
   attempt: JobAttempt,
 ) => Promise<void>;
 
-/** Starts the workers that send queued pushes and mail. */
-export async function startDelivery(
+/** Starts the workers that send queued pushes and mail, and returns the gateway link's relay. */
+export function startDelivery(
   context: ServiceContext,
   { databaseUrl, smtpUrl, mailFrom }: Settings,
-): Promise<{ close(): Promise<void> }> {
+  cleanups: CleanupStack,
+): OutboxRelay {
   const mailer = new Mailer(smtpUrl, mailFrom);
+  cleanups.add(() => mailer.close());
   const deliveryMetrics = registerDeliveryMetrics(context);
-  const pushDispatcher = new PushDispatcher(context, deliveryMetrics);
-  const sentDeliveries = new SentDeliveryCache();
-  const sharedContext = { ...context, mailer, deliveryMetrics, pushDispatcher, sentDeliveries };
+  const sharedContext = {
+    ...context,
+    deliveryMetrics,
+    mailThrottle: new MailThrottle(),
+    pushDispatcher: new PushDispatcher(context, deliveryMetrics),
+    sentDeliveries: new SentDeliveryCache(),
+  };
+  function createDeliveryContext(pool: pg.Pool): DeliveryContext {
+    const recipientReader = createRecipientReader(pool);
+    return { ...sharedContext, pool, database: createDatabase(pool), recipientReader };
+  }
+
   const runner = new JobRunner({
     databaseUrl,
     log: context.log,
     createSpecs: (pool, abortSignal) =>
-      createSpecs({ ...sharedContext, pool, abortSignal, database: createDatabase(pool) }),
+      createSpecs({ ...createDeliveryContext(pool), mailer, abortSignal }),
   });
-  return {
-    async close() {
-      await runner.close();
-      mailer.close();
-    },
-  };
+  cleanups.add(() => runner.close());
+
+  const outboxRelay = new OutboxRelay(createDeliveryContext(context.pushPool));
+  cleanups.add(() => outboxRelay.close());
+  return outboxRelay;
 }
 
 /** The tasks that wait for SMTP have workers of their own, so slow mail never delays a push. */
-function createSpecs(context: DeliveryContext): WorkerPoolSpec[] {
+function createSpecs(context: MailContext): WorkerPoolSpec[] {
   return [
     {
       concurrency: PUSH_WORKER_COUNT,
       tasks: {
         [NOTICE_TASKS.push]: createTask(context, pushNotices),
-        [NOTICE_TASKS.mail]: createTask(context, queueNoticeMails),
       },
     },
     {
       concurrency: SMTP_CONNECTION_COUNT,
       tasks: {
+        [NOTICE_TASKS.mail]: createTask(context, queueNoticeMails),
         [MAIL_TASKS.notice]: createTask(context, sendNoticeMail),
         [MAIL_TASKS.account]: createTask(context, sendAccountMail),
       },
@@ -68,6 +83,6 @@ function createSpecs(context: DeliveryContext): WorkerPoolSpec[] {
   ];
 }
 
-function createTask<Payload>(context: DeliveryContext, handle: TaskHandler<Payload>): Task {
+function createTask<Payload>(context: MailContext, handle: TaskHandler<Payload>): Task {
   return (payload, helpers) => handle(context, payload as Payload, getJobAttempt(helpers.job));
 }

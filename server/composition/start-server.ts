@@ -1,19 +1,20 @@
 import type { Logger } from "pino";
 import { Registry } from "prom-client";
-import type { AdapterFactory } from "../domain/ports/Adapters";
+import type { AdapterFactory, AdapterHost } from "../domain/ports/Adapters";
 import type { Clock } from "../domain/ports/Clock";
 import { createLogger } from "../infrastructure/logger";
 import { createDatabase } from "../infrastructure/postgres/database";
+import { PushTokenStore } from "../infrastructure/postgres/PushTokenStore";
 import { createLookupPool, createRequestPool } from "../infrastructure/postgres/pool";
 import { ACCOUNT_EXPIRY_TASK } from "../services/accounts/expiry";
 import type { ServiceContext } from "../services/context";
 import { RETENTION_TASK } from "../services/history/retention";
 import { SupervisionTask } from "../services/homes/supervision";
 import { registerServerMetrics } from "../services/metrics";
+import { OUTBOX_RECOVERY_TASK } from "../services/notifications/outbox-recovery";
 import { SweepLoop } from "../services/SweepLoop";
 import { WEATHER_REFRESH_TASK } from "../services/weather/refresh";
 import { watchWeatherSource } from "../services/weather/watch-source";
-import { createAdapterHost } from "./adapter-host";
 import { CleanupStack } from "./CleanupStack";
 import { prepareDatabase } from "./prepare-database";
 import { type Environment, parseSettings, type Settings } from "./settings";
@@ -31,6 +32,7 @@ export type RunningServer = {
 };
 
 const APP_POOL_SIZE = 6;
+const PUSH_POOL_SIZE = 2;
 
 /** A failed start releases what it had opened. */
 export async function startServer(options: ServerOptions): Promise<RunningServer> {
@@ -39,11 +41,11 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const cleanups = new CleanupStack((error) => log.error({ err: error }, "A shutdown step failed"));
   try {
     const context = await openContext(options, settings, log, cleanups);
-    const delivery = await startDelivery(context, settings);
-    cleanups.add(() => delivery.close());
+    const outboxRelay = startDelivery(context, settings, cleanups);
 
     const tasks = [
       new SupervisionTask(),
+      OUTBOX_RECOVERY_TASK,
       WEATHER_REFRESH_TASK,
       RETENTION_TASK,
       ACCOUNT_EXPIRY_TASK,
@@ -52,7 +54,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     cleanups.add(() => Promise.all(sweepLoops.map((loop) => loop.close())));
     cleanups.add(watchWeatherSource(context));
 
-    const { url, isDatabaseConnected } = await startApi(context, settings, cleanups);
+    const { url, isDatabaseConnected } = await startApi(context, settings, outboxRelay, cleanups);
     if (settings.metricsToken) registerServerMetrics(context, sweepLoops, isDatabaseConnected);
     // A sweep records that the service is up, so none runs before gateways can reach it.
     for (const loop of sweepLoops) loop.start();
@@ -81,10 +83,14 @@ async function openContext(
   cleanups.add(() => pool.end());
   const database = createDatabase(pool);
 
-  // A connection of its own, so that no app call delays a push sender's lookup of tokens.
-  const adapterPool = createLookupPool(databaseUrl, 1);
-  cleanups.add(() => adapterPool.end());
-  const adapters = (await createAdapters?.(createAdapterHost(adapterPool))) ?? {};
+  const pushPool = createLookupPool(databaseUrl, PUSH_POOL_SIZE);
+  cleanups.add(() => pushPool.end());
+  const pushTokens = new PushTokenStore(pushPool);
+  const host: AdapterHost = {
+    pushTokensOf: (userIds) => pushTokens.getTokens(userIds),
+    forgetPushToken: (token) => pushTokens.deleteToken(token),
+  };
+  const adapters = (await createAdapters?.(host)) ?? {};
   if (!adapters.push) {
     log.warn("No push sender: alerts go out by mail only. Provide one through ADAPTERS_MODULE");
   }
@@ -93,5 +99,15 @@ async function openContext(
       "No weather source: forecasts and warnings are off. Provide one through ADAPTERS_MODULE",
     );
   }
-  return { database, pool, clock, log, publicUrl, metrics: new Registry(), adapters };
+  return {
+    database,
+    pool,
+    pushPool,
+    clock,
+    log,
+    publicUrl,
+    metrics: new Registry(),
+    adapters,
+    pushTokens,
+  };
 }

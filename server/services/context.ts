@@ -4,15 +4,19 @@ import type { Registry } from "prom-client";
 import type { Adapters } from "../domain/ports/Adapters";
 import type { Clock } from "../domain/ports/Clock";
 import type { Database } from "../infrastructure/postgres/database";
+import type { PushTokenStore } from "../infrastructure/postgres/PushTokenStore";
 
 /** What every use case is given. */
 export type ServiceContext = {
   /** Kysely on `pool`. Inside a transaction, use the transaction, or the pool can run dry. */
   database: Database;
   pool: pg.Pool;
+  /** Connections of their own, so that no app call or job delays an alarm's push. */
+  pushPool: pg.Pool;
   clock: Clock;
   log: Logger;
   metrics: Registry;
   adapters: Adapters;
+  pushTokens: PushTokenStore;
   publicUrl: string;
 };

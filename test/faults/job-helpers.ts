@@ -1,7 +1,11 @@
 import { type TestServer, waitUntil } from "../harness";
 
 export async function countJobs(server: TestServer) {
-  return (await server.database.query("select from graphile_worker.jobs")).length;
+  return (
+    await server.database.query(
+      "select from notice_outbox union all select from graphile_worker.jobs",
+    )
+  ).length;
 }
 
 /** Unlike `waitForJobs`, also waits for every retry. */

@@ -19,13 +19,13 @@ export async function waitUntil<Value>(
   throw new Error(`Timed out after ${timeoutMs} ms waiting for: ${description}`);
 }
 
-/** Resolves once no job is running or due. A failed job that waits for its retry does not count. */
+/** Resolves once the outbox is empty and no job is running or due. A failed job that waits for its retry does not count. */
 export async function waitForJobs(databaseUrl: string): Promise<void> {
   const pool = createPool(databaseUrl, { max: 1 });
   try {
     await waitUntil(async () => {
       const { rowCount } = await pool.query(
-        `select from graphile_worker.jobs
+        `select from notice_outbox union all select from graphile_worker.jobs
          where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`,
       );
       return rowCount === 0;

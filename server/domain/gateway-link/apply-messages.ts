@@ -4,11 +4,16 @@ import { type Decision, recordEvent } from "../home/decision";
 import { markGatewayOnline } from "../home/gateway-health";
 import { evaluateDetection } from "../home/intrusion";
 import { updateSensorStatus } from "../home/sensor-health";
-import type { SensorRecord } from "../home/state";
+import type { HomeState, SensorRecord } from "../home/state";
 import { resolveInactivity } from "../home/watch-over";
 import type { EpochMs } from "../time";
 import type { TimedMessage } from "./message-time";
-import type { Heartbeat, ParsedMessage, SensorReport } from "./parse-message";
+import {
+  type Heartbeat,
+  isSensorReport,
+  type ParsedMessage,
+  type SensorReport,
+} from "./parse-message";
 
 /** What the rules need from the home's stored events. */
 export type MessageHistory = {
@@ -16,6 +21,20 @@ export type MessageHistory = {
   /** Those of the messages' deduplication keys that are already stored. */
   storedKeys: readonly string[];
 };
+
+/** Leaves out the sensors that `messages` cannot change, so a report costs the same in any home. */
+export function selectInvolvedState(
+  state: HomeState,
+  messages: readonly ParsedMessage[],
+): HomeState {
+  const { home, gateway } = state;
+  // A pause can end in any decision, and that changes every watch-over sensor.
+  if (home.watchOverPausedUntil !== null || !messages.every(isSensorReport)) return state;
+  const sensors = state.sensors.filter(({ serial }) =>
+    messages.some(({ sensorSerial }) => sensorSerial === serial),
+  );
+  return { home, gateway, sensors };
+}
 
 /** Applies the messages of the home's gateway in order. Returns those from unknown sensors. */
 export function applyMessages(

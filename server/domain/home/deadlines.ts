@@ -6,6 +6,7 @@ import { expireEntryDelay } from "./intrusion";
 import { detectLostSensor, getLostDueAt } from "./sensor-health";
 import { getSirenUntil } from "./siren";
 import type { HomeState } from "./state";
+import { getStateChanges, type StateChanges } from "./state-changes";
 import { detectInactivity, getInactivityDueAt, resumeWatchOver } from "./watch-over";
 
 /**
@@ -36,18 +37,39 @@ export function superviseSensors(decision: Decision): void {
   }
 }
 
-/** Sets each record's `dueAt` to the first time at which a sweep would change it. */
-export function scheduleDeadlines({ home, sensors }: HomeState): void {
-  home.dueAt = getEarliestTime([
+/** Follows the last rule of a decision, and returns the records to store. */
+export function endDecision(decision: Decision): StateChanges {
+  scheduleDeadlines(decision);
+  return getStateChanges(decision);
+}
+
+/** Sets each record's `dueAt` to no later than the first time at which a sweep would change it. */
+function scheduleDeadlines({ state: { home, sensors }, now }: Decision): void {
+  const homeDeadline = getEarliestTime([
     home.entryDelay?.until ?? null,
     home.sirenAlertId === null ? null : home.sirenTimeoutAt,
     home.watchOverPausedUntil,
     home.deferredOfflineMail?.dueAt ?? null,
   ]);
+  home.dueAt = getDueAt(homeDeadline, home.dueAt, now);
   for (const sensor of sensors) {
     const inactivityDueAt = getInactivityDueAt(home, sensor);
     // The quiet period must be exceeded, not only reached.
     const inactivityAlertAt = inactivityDueAt === null ? null : inactivityDueAt + 1;
-    sensor.dueAt = getEarliestTime([getLostDueAt(sensor), inactivityAlertAt]);
+    const sensorDeadline = getEarliestTime([getLostDueAt(sensor), inactivityAlertAt]);
+    sensor.dueAt = getDueAt(sensorDeadline, sensor.dueAt, now);
   }
+}
+
+/**
+ * Keeps `storedDueAt` while it lies in the second half of the wait for `deadline`, because each
+ * report postpones a deadline, and changing the indexed value costs more than one early sweep.
+ */
+function getDueAt(
+  deadline: EpochMs | null,
+  storedDueAt: EpochMs | null,
+  now: EpochMs,
+): EpochMs | null {
+  if (deadline === null || storedDueAt === null) return deadline;
+  return storedDueAt < deadline && storedDueAt > (now + deadline) / 2 ? storedDueAt : deadline;
 }

@@ -1,15 +1,8 @@
 import { CHANNELS, type Channel, type EventType } from "@sillwatch/contract";
 import type { Broadcast } from "../broadcast";
+import { type Notice, toNoticeEvent } from "../notifications/notice";
 import type { EpochMs } from "../time";
 import type { Actor, EventRecord, HomeState, SensorRecord } from "./state";
-
-/** A request to tell a home's members of an event. Their preferences apply when it is sent. */
-export type Notice = {
-  event: EventRecord;
-  homeName: string;
-  timezone: string;
-  channels: readonly Channel[];
-};
 
 /**
  * The outcome of one transaction on one home. Rules assign to the fields of `state` and append to
@@ -79,5 +72,5 @@ export function queueNotice(
   channels: readonly Channel[] = CHANNELS,
 ): void {
   const { name, timezone } = decision.state.home;
-  decision.notices.push({ event, homeName: name, timezone, channels });
+  decision.notices.push({ event: toNoticeEvent(event), homeName: name, timezone, channels });
 }

@@ -43,7 +43,7 @@ export type HomeRecord = {
   watchOverPausedUntil: EpochMs | null;
   /** An outage that began within an hour of the last offline mail. It is mailed if it lasts. */
   deferredOfflineMail: Readonly<{ event: EventRecord; dueAt: EpochMs }> | null;
-  /** The earliest of this record's deadlines, stored so that the sweep can use an index. */
+  /** At or before this record's earliest deadline, stored so that the sweep can use an index. */
   dueAt: EpochMs | null;
   createdAt: EpochMs;
 };
@@ -121,7 +121,7 @@ export type SensorRecord = {
   lostRecheckAt: EpochMs | null;
   lastActivityAt: EpochMs | null;
   lastActivityType: DetectionType | null;
-  /** The earliest of this record's deadlines, stored so that the sweep can use an index. */
+  /** At or before this record's earliest deadline, stored so that the sweep can use an index. */
   dueAt: EpochMs | null;
   createdAt: EpochMs;
 };

@@ -1,5 +1,4 @@
-import { isAlert, type PushPayload } from "@sillwatch/contract";
-import type { Notice } from "../home/decision";
+import { type Channel, isAlert, type PushPayload } from "@sillwatch/contract";
 import type { EventRecord } from "../home/state";
 
 /** A stored event, or a test alert, which has only the required fields. */
@@ -9,23 +8,24 @@ export type NoticeEvent = Pick<
 > &
   Partial<Pick<EventRecord, "sensorName" | "userName">> & { type: PushPayload["type"] };
 
-export type QueuedNotice = Pick<Notice, "homeName" | "timezone"> & {
+export type QueuedNotice = {
   event: NoticeEvent;
+  homeName: string;
+  timezone: string;
   /** Restricts the notice to these members. Without it, every member is a recipient. */
   userIds?: string[];
 };
 
+/** A request to tell a home's members of an event. Their preferences apply when it is sent. */
+export type Notice = QueuedNotice & { channels: readonly Channel[] };
+
 const URGENT_WARNING_PATTERN = /^(severe|extreme)$/i;
 
 /** Keeps only what delivery reads, because the queue's cost grows with the size of its jobs. */
-export function toQueuedNotice({ event, homeName, timezone }: Notice): QueuedNotice {
+export function toNoticeEvent(event: EventRecord): NoticeEvent {
   const { id, homeId, type, occurredAt, receivedAt, incidentId, details } = event;
   const { sensorName, userName } = event;
-  return {
-    event: { id, homeId, type, occurredAt, receivedAt, incidentId, details, sensorName, userName },
-    homeName,
-    timezone,
-  };
+  return { id, homeId, type, occurredAt, receivedAt, incidentId, details, sensorName, userName };
 }
 
 /** Returns the id under which deliveries are recorded. The alarms of one incident share it. */

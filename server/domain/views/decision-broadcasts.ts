@@ -14,8 +14,14 @@ import { toGateway, toHome, toSensor } from "./home-view";
 
 const ARM_FIELDS: (keyof Home)[] = ["armState", "armPendingSince", "armError", "entryDelayUntil"];
 
-/** Derives from a decision all that clients and held polls must be told. */
-export function listBroadcasts(decision: Decision, changes: StateChanges): Broadcast[] {
+/** Derives from a decision all that held polls must be told. */
+export function listPollBroadcasts(decision: Decision, changes: StateChanges): Broadcast[] {
+  const serials = listChangedGatewaySerials(decision, changes);
+  return serials.map((serial) => ({ kind: "gatewayChanged", serial }));
+}
+
+/** Derives from a decision all that the home's sockets must be told. */
+export function listSocketBroadcasts(decision: Decision, changes: StateChanges): Broadcast[] {
   const homeId = decision.state.home.id;
   const homeMessages = [
     ...listEventMessages(decision),
@@ -25,12 +31,8 @@ export function listBroadcasts(decision: Decision, changes: StateChanges): Broad
   ];
   const hasRemovedDevice = changes.removedGateway !== null || changes.removedSensors.length > 0;
   return [
-    ...listChangedGatewaySerials(decision, changes).map(
-      (serial): Broadcast => ({ kind: "gatewayChanged", serial }),
-    ),
     ...homeMessages.map((message) => createHomeBroadcast(homeId, message)),
     ...(hasRemovedDevice ? [createInvalidateBroadcast(homeId)] : []),
-    ...decision.broadcasts,
   ];
 }
 

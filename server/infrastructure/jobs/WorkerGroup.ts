@@ -14,7 +14,7 @@ export type WorkerGroupOptions = {
 
 const POOL_CONFIG: pg.PoolConfig = {
   // Each worker pool keeps one of these connections for LISTEN.
-  max: 5,
+  max: 4,
   query_timeout: 5_000,
   // Losing the last of these commits in a database crash only repeats a send.
   options: `-c synchronous_commit=off ${KEY_LOOKUP_OPTIONS}`,

@@ -5,8 +5,12 @@ import { buildAddJobsSql, JOB_SPEC_ALIAS, type JobSpec } from "./job-spec";
 /** Queues the JSON array of JobSpecs in `$1`. */
 export const ADD_JOBS_SQL = buildAddJobsSql(`json_to_recordset($1) as ${JOB_SPEC_ALIAS}`);
 
-export async function queueJob(database: Database, job: JobSpec): Promise<void> {
-  await database.executeQuery(CompiledQuery.raw(ADD_JOBS_SQL, [JSON.stringify([job])]));
+export function queueJob(database: Database, job: JobSpec): Promise<void> {
+  return queueJobs(database, [job]);
+}
+
+export async function queueJobs(database: Database, jobs: JobSpec[]): Promise<void> {
+  await database.executeQuery(CompiledQuery.raw(ADD_JOBS_SQL, [JSON.stringify(jobs)]));
 }
 
 export async function removeJob(database: Database, key: string): Promise<void> {

@@ -1,7 +1,7 @@
 import type { Job } from "graphile-worker";
 
 /** Lower values run first, so a backlog of retries or routine mail delays no new alarm. */
-export const JOB_PRIORITIES = { urgent: 0, urgentRetry: 1, routine: 2, routineRetry: 3 };
+export const JOB_PRIORITIES = { urgent: 0, urgentRetry: 10, routine: 20, routineRetry: 30 };
 
 export type JobSpec = {
   task: string;

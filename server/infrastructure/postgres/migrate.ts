@@ -8,6 +8,8 @@ import { EVENTS_MIGRATION } from "./migrations/003-events";
 import { DELIVERY_MIGRATION } from "./migrations/004-delivery";
 import { WEATHER_MIGRATION } from "./migrations/005-weather";
 import { INVITES_MIGRATION } from "./migrations/006-invites";
+import { CHEAPER_UPDATES_MIGRATION } from "./migrations/007-cheaper-updates";
+import { NOTICE_OUTBOX_MIGRATION } from "./migrations/008-notice-outbox";
 import { createPool } from "./pool";
 
 /** A released migration never changes; a schema change appends one. */
@@ -18,6 +20,8 @@ const MIGRATIONS: Record<string, Migration> = {
   "004-delivery": createMigration(DELIVERY_MIGRATION),
   "005-weather": createMigration(WEATHER_MIGRATION),
   "006-invites": createMigration(INVITES_MIGRATION),
+  "007-cheaper-updates": createMigration(CHEAPER_UPDATES_MIGRATION),
+  "008-notice-outbox": createMigration(NOTICE_OUTBOX_MIGRATION),
 };
 
 /** Migrates our schema and the job queue's. Concurrent processes take turns. */

@@ -4,13 +4,13 @@ import type { Broadcast } from "../../domain/broadcast";
 import { listDeliverableCommands } from "../../domain/home/commands";
 import type { Clock } from "../../domain/ports/Clock";
 import { RefusalError } from "../../domain/RefusalError";
-import type { BroadcastSubscriber } from "../../infrastructure/postgres/broadcast-channel";
+import { Batcher } from "../../infrastructure/Batcher";
+import type { BroadcastSubscriber } from "../../infrastructure/postgres/BroadcastListener";
 import {
   type CommandQueue,
   readCommandQueues,
 } from "../../infrastructure/postgres/queries/gateway-link";
 import type { GatewayCredentials } from "../../infrastructure/secrets";
-import { Batcher } from "./Batcher";
 import type { HeldPoll } from "./HeldPoll";
 
 const MAX_BATCH_READ_COUNT = 500;
@@ -31,10 +31,7 @@ export class CommandPoller implements BroadcastSubscriber {
         const queuesBySerial = new Map(queues.map((queue) => [queue.serial, queue]));
         return serials.map((serial) => queuesBySerial.get(serial));
       },
-      getItemSize: () => 1,
       maxBatchSize: MAX_BATCH_READ_COUNT,
-      // After a reconnect, every held poll reads at once.
-      maxQueueLength: Number.POSITIVE_INFINITY,
     });
   }
 

@@ -6,29 +6,28 @@ import { parseMessage } from "../../domain/gateway-link/parse-message";
 import type { Clock } from "../../domain/ports/Clock";
 import { InvalidMessageError, RefusalError } from "../../domain/RefusalError";
 import { toIsoDateTime } from "../../domain/time";
+import { Batcher } from "../../infrastructure/Batcher";
 import { REQUEST_TIMEOUTS } from "../../infrastructure/postgres/pool";
 import {
   type HeartbeatRow,
   updateLastSeenTimes,
 } from "../../infrastructure/postgres/queries/heartbeats";
 import type { GatewayCredentials } from "../../infrastructure/secrets";
-import { Batcher } from "./Batcher";
+import type { OutboxRelay } from "../notifications/OutboxRelay";
 import {
-  commitSubmissions,
   type Receipt,
   type Submission,
+  SubmissionCommitter,
   type SubmissionResult,
-} from "./commit-messages";
+} from "./SubmissionCommitter";
 
 const BATCH_LIMITS = { maxBatchSize: 200, maxQueueLength: 10_000 };
-
-/** Under load, this process prepares one batch while PostgreSQL commits another. */
-const OVERLAP_QUEUE_LENGTH = 16;
 
 const MAX_LOCK_RETRY_DELAY_MS = 25;
 
 /** Handles POST /gateway/events. */
 export class MessageReceiver {
+  readonly #committer: SubmissionCommitter;
   readonly #detectionBatcher: Batcher<Submission, SubmissionResult>;
   /** Heartbeats and check-ins have their own queue, so that a detection never waits in it. */
   readonly #routineBatcher: Batcher<Submission, SubmissionResult>;
@@ -38,19 +37,21 @@ export class MessageReceiver {
   constructor(
     pool: pg.Pool,
     private readonly clock: Clock,
+    outboxRelay: OutboxRelay,
   ) {
+    this.#committer = new SubmissionCommitter(pool, clock, outboxRelay);
     const options = {
       ...BATCH_LIMITS,
-      processBatch: (submissions: Submission[]) => commitSubmissions(pool, clock, submissions),
+      processBatch: (submissions: Submission[]) => this.#committer.commitSubmissions(submissions),
+      getItemKey: ({ secretHash }: Submission) => secretHash,
       getItemSize: ({ messages }: Submission) => Math.max(messages.length, 1),
     };
-    this.#detectionBatcher = new Batcher({ ...options, overlapQueueLength: OVERLAP_QUEUE_LENGTH });
+    this.#detectionBatcher = new Batcher({ ...options, canOverlap: true });
     this.#routineBatcher = new Batcher(options);
     this.#heartbeatBatcher = new Batcher({
       ...BATCH_LIMITS,
       processBatch: (heartbeats) => updateLastSeenTimes(pool, heartbeats),
-      getItemSize: () => 1,
-      overlapQueueLength: OVERLAP_QUEUE_LENGTH,
+      canOverlap: true,
     });
   }
 
@@ -98,10 +99,11 @@ export class MessageReceiver {
     const clockOffsetMs = getClockOffsetMs(message);
     const row = { serial, secretHash, receivedAt, clockOffsetMs, firmware, bootId };
     const pairingId = await this.#heartbeatBatcher.submit(row);
+    this.#committer.evictSnapshot(secretHash);
     return pairingId === null ? null : { pairingId, unknownSensorMessages: [] };
   }
 
-  /** Waits for a locked home outside the batches, so that other homes do not wait with it. */
+  /** Retries a conflict outside the batches, so that other homes do not wait with it. */
   async #commitSubmission(submission: Submission): Promise<Receipt> {
     const isRoutine = submission.messages.every(
       ({ type }) => type === "heartbeat" || type === "status",
@@ -111,8 +113,9 @@ export class MessageReceiver {
     for (let retryCount = 0; performance.now() < deadline; retryCount += 1) {
       const result = await batcher.submit(submission);
       if (result === "wrongSecret") throw new RefusalError("wrongGatewaySecret");
-      if (result !== "homeLocked") return result;
-      await delay(Math.min(retryCount + 1, MAX_LOCK_RETRY_DELAY_MS));
+      if (result !== "conflict") return result;
+      // The first conflict is usually an outdated snapshot, and not a lock.
+      if (retryCount > 0) await delay(Math.min(retryCount, MAX_LOCK_RETRY_DELAY_MS));
     }
     throw new RefusalError("databaseUnavailable");
   }

@@ -4,11 +4,10 @@ import type { HomeState } from "../../domain/home/state";
 import { RefusalError } from "../../domain/RefusalError";
 import { toHome } from "../../domain/views/home-view";
 import { createClientDatabase, type Database } from "../../infrastructure/postgres/database";
-import { runHomeTransaction } from "../../infrastructure/postgres/home-store/home-transaction";
 import {
   type LockMode,
-  lockHomeStates,
-} from "../../infrastructure/postgres/home-store/lock-states";
+  runHomeTransaction,
+} from "../../infrastructure/postgres/home-store/home-transaction";
 import { readHomeStates } from "../../infrastructure/postgres/home-store/read-states";
 import type { HomeCaller } from "../access";
 import type { ServiceContext } from "../context";
@@ -26,9 +25,10 @@ export function updateHomes<Result>(
   decide: (decisions: Decision[], transaction: Database) => Result | Promise<Result>,
   lockMode: LockMode = "wait",
 ): Promise<Result> {
-  return runHomeTransaction(pool, clock, async ({ client, beginDecisions }) => {
-    const states = await lockHomeStates(client, homeIds, lockMode);
-    return decide(beginDecisions(states), createClientDatabase(client));
+  return runHomeTransaction(pool, clock, {
+    homeIds,
+    lockMode,
+    decide: (decisions, client) => decide(decisions, createClientDatabase(client)),
   });
 }
 

@@ -42,6 +42,7 @@ export class PushDispatcher {
 
   /** Sends the pending `deliveries` concurrently, and sets each one's status. Never rejects. */
   async sendPushes(deliveries: Delivery[], queuedAt: number): Promise<void> {
+    this.context.pushTokens.primeTokens(deliveries.map(({ recipient }) => recipient));
     const getPayload = createPayloadBuilder(this.context.clock.now());
     const sends = deliveries.filter(isPending).map(async (delivery) => {
       delivery.status = await this.#sendPush(delivery, getPayload, queuedAt);
@@ -72,7 +73,7 @@ export class PushDispatcher {
     const { adapters, log } = this.context;
     if (!adapters.push) return "unavailable";
 
-    const acceptedStatus = recipient.hasPushToken ? "sent" : "unregistered";
+    const acceptedStatus = recipient.pushTokens.length > 0 ? "sent" : "unregistered";
     const pushedUserIds = this.#pushedUserIdsByEventId.memo(notice.event.id);
     if (pushedUserIds.includes(recipient.userId)) return acceptedStatus;
 

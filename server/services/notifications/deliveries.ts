@@ -7,21 +7,19 @@ import {
 } from "../../domain/notifications/delivery";
 import type { QueuedNotice } from "../../domain/notifications/notice";
 import { readDeliveries, saveDeliveries } from "../../infrastructure/postgres/queries/deliveries";
-import { readRecipients } from "../../infrastructure/postgres/queries/recipients";
 import { updateTestAlert } from "../../infrastructure/postgres/queries/test-alerts";
-import type { ServiceContext } from "../context";
 import type { DeliveryContext } from "./delivery-context";
 
 /** Addresses `notices` by the memberships, preferences and addresses that hold now. */
 export async function resolveDeliveries(
-  { pool, database }: ServiceContext,
+  { recipientReader, database }: DeliveryContext,
   notices: QueuedNotice[],
   channel: Channel,
 ): Promise<Delivery[]> {
   const homeIds = notices.map(({ event }) => event.homeId);
   const inactivityEventIds = notices.flatMap(({ event }) => event.details.inactivityEventId ?? []);
   const [recipientsByHomeId, inactivityRecords] = await Promise.all([
-    readRecipients(pool, homeIds),
+    recipientReader.submit(homeIds),
     readDeliveries(database, inactivityEventIds),
   ]);
   return planDeliveries(notices, channel, { recipientsByHomeId, inactivityRecords });

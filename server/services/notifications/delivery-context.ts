@@ -1,15 +1,19 @@
 import type { Mailer } from "../../infrastructure/mail/Mailer";
+import type { RecipientReader } from "../../infrastructure/postgres/queries/recipients";
 import type { ServiceContext } from "../context";
 import type { DeliveryMetrics } from "./delivery-metrics";
+import type { MailThrottle } from "./MailThrottle";
 import type { PushDispatcher } from "./PushDispatcher";
 import type { SentDeliveryCache } from "./SentDeliveryCache";
 
-/** What every job is given. `pool` and `database` are the workers' own connections. */
+/** `pool` and `database` are connections that no app call uses. */
 export type DeliveryContext = ServiceContext & {
-  /** Aborts when the workers are closing. */
-  abortSignal: AbortSignal;
-  mailer: Mailer;
+  recipientReader: RecipientReader;
+  mailThrottle: MailThrottle;
   pushDispatcher: PushDispatcher;
   sentDeliveries: SentDeliveryCache;
   deliveryMetrics: DeliveryMetrics;
 };
+
+/** `abortSignal` aborts when the workers are closing. */
+export type MailContext = DeliveryContext & { mailer: Mailer; abortSignal: AbortSignal };

@@ -20,7 +20,7 @@ import type { AccountMailJobPayload } from "../../infrastructure/jobs/queue-mail
 import { describeSmtpError, isPermanentRejection } from "../../infrastructure/mail/Mailer";
 import { saveDeliveries } from "../../infrastructure/postgres/queries/deliveries";
 import { recordResults, resolveDeliveries } from "./deliveries";
-import type { DeliveryContext } from "./delivery-context";
+import type { MailContext } from "./delivery-context";
 import { buildNoticeMailContent } from "./notice-content";
 
 /** `failed` may succeed on a retry; `rejected` is permanent. */
@@ -28,9 +28,10 @@ type MailOutcome = "sent" | "failed" | "rejected";
 
 /** Queues one job for each mail. A member already mailed for an incident is not mailed again. */
 export async function queueNoticeMails(
-  context: DeliveryContext,
+  context: MailContext,
   { notices }: NoticeJobPayload,
 ): Promise<void> {
+  await context.mailThrottle.yieldToPushes();
   const deliveries = await resolveDeliveries(context, notices, "mail");
   const writes = deliveries.filter(isRecorded).map((delivery) => ({
     ...toDeliveryRecord(delivery),
@@ -41,10 +42,11 @@ export async function queueNoticeMails(
 
 /** Sends one notice to one member, unless that member has left or switched it off meanwhile. */
 export async function sendNoticeMail(
-  context: DeliveryContext,
+  context: MailContext,
   payload: NoticeJobPayload,
   attempt: JobAttempt,
 ): Promise<void> {
+  await context.mailThrottle.yieldToPushes();
   const [delivery] = await resolveDeliveries(context, payload.notices, "mail");
   if (!delivery) return;
   const { notice, recipient, status } = delivery;
@@ -60,7 +62,7 @@ export async function sendNoticeMail(
 }
 
 export async function sendAccountMail(
-  context: DeliveryContext,
+  context: MailContext,
   { mail }: AccountMailJobPayload,
   attempt: JobAttempt,
 ): Promise<void> {
@@ -72,7 +74,7 @@ export async function sendAccountMail(
 }
 
 async function sendMail(
-  { mailer, deliveryMetrics, log, abortSignal }: DeliveryContext,
+  { mailer, deliveryMetrics, log, abortSignal }: MailContext,
   address: string,
   content: MailContent,
 ): Promise<MailOutcome> {
@@ -88,7 +90,7 @@ async function sendMail(
 }
 
 function queueRetry(
-  { database }: DeliveryContext,
+  { database }: MailContext,
   payload: object,
   attempt: JobAttempt,
   options: { isUrgent: boolean },
@@ -100,5 +102,6 @@ function queueRetry(
 function buildMailJob(delivery: Delivery): JobSpec {
   const payload: NoticeJobPayload = { notices: toAddressedNotices([delivery]) };
   const priority = isUrgent(delivery.notice.event) ? JOB_PRIORITIES.urgent : JOB_PRIORITIES.routine;
-  return { task: MAIL_TASKS.notice, payload, priority };
+  // Ahead of the jobs that would queue more, so that a backlog stays a few large rows.
+  return { task: MAIL_TASKS.notice, payload, priority: priority - 1 };
 }

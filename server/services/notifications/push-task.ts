@@ -18,6 +18,7 @@ export async function pushNotices(
   attempt: JobAttempt,
 ): Promise<void> {
   const { pushDispatcher, database, log } = context;
+  if (context.adapters.push) context.mailThrottle.recordPushJob(notices.length);
   const deliveries = await resolveDeliveries(context, notices, "push");
   const sending = pushDispatcher.sendPushes(deliveries, attempt.queuedAt);
   const isFinished = await pushDispatcher.waitForSends(sending);

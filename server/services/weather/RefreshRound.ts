@@ -5,6 +5,7 @@ import pTimeout from "p-timeout";
 import type { WeatherSource } from "../../domain/ports/WeatherSource";
 import type { EpochMs } from "../../domain/time";
 import { type ParsedReport, parseReport } from "../../domain/weather/parse-report";
+import { Batcher } from "../../infrastructure/Batcher";
 import {
   claimDueHomes,
   hasUnexpiredClaims,
@@ -12,7 +13,6 @@ import {
   type WeatherClaim,
 } from "../../infrastructure/postgres/queries/weather-claims";
 import type { ServiceContext } from "../context";
-import { Batcher } from "../gateway-link/Batcher";
 import { commitReports, type FetchedReport } from "./commit-reports";
 import { storeRefreshRequest } from "./watch-source";
 

@@ -1,46 +1,58 @@
 import type pg from "pg";
 import { v7 as createId } from "uuid";
-import { beginDecision } from "../../../domain/home/deadlines";
+import { beginDecision, endDecision } from "../../../domain/home/deadlines";
 import type { Decision } from "../../../domain/home/decision";
-import type { HomeState } from "../../../domain/home/state";
 import type { Clock } from "../../../domain/ports/Clock";
+import { buildNoticeJobs } from "../../jobs/notice-jobs";
 import { runPipelined } from "../pipelining";
-import { buildDecisionQueries } from "./write-decisions";
+import { collectDecisionRows, type HomeDecision } from "./decision-rows";
+import { readHomeStates } from "./read-states";
+import { buildInputSql } from "./record-sql";
+import { buildWriteQuery } from "./write-statements";
 
-export type HomeTransaction = {
-  client: pg.PoolClient;
-  /** Begins a decision on each home, which `client` must have locked. The commit stores them. */
-  beginDecisions(states: HomeState[]): Decision[];
+/** A batch skips locked homes, so that one stalled transaction delays no other home. */
+export type LockMode = "wait" | "skip";
+
+export type HomeTransaction<Result> = {
+  homeIds: string[];
+  lockMode: LockMode;
+  /** Is given a decision on each home that exists and was locked. */
+  decide(decisions: Decision[], client: pg.PoolClient): Result | Promise<Result>;
 };
 
+const LOCKED_HOMES_SQL = `select id from ${buildInputSql({ id: "uuid" })}`;
+
 /**
- * Runs `work` in one transaction and resolves after its commit. `pool` must be in pipeline mode:
- * BEGIN travels with the first reads and COMMIT with the writes, making two round trips in all.
+ * Locks the homes, runs `decide`, and resolves after the commit of its decisions and queries. `pool`
+ * must be in pipeline mode: BEGIN travels with the reads and COMMIT with the writes.
  */
 export async function runHomeTransaction<Result>(
   pool: pg.Pool,
   clock: Clock,
-  work: (transaction: HomeTransaction) => Promise<Result>,
+  { homeIds, lockMode, decide }: HomeTransaction<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
-  const decisions: Decision[] = [];
-
-  function beginDecisions(states: HomeState[]): Decision[] {
+  try {
+    // The read is a second statement, so that it sees what the previous holder of a lock committed.
+    const [, lockedIds, states] = await runPipelined(client, () => [
+      client.query("begin"),
+      lockHomes(client, homeIds, lockMode),
+      readHomeStates(client, homeIds),
+    ]);
     // Read after the lock, so that one home's decisions are ordered in time.
     const now = clock.now();
-    const newDecisions = states.map((state) => beginDecision(state, now, createId));
-    decisions.push(...newDecisions);
-    return newDecisions;
-  }
+    const lockedStates = states.filter(({ home }) => lockedIds.has(home.id));
+    const decisions = lockedStates.map((state) => beginDecision(state, now, createId));
+    const result = await decide(decisions, client);
+    const homeDecisions = decisions.map((decision, index) => ({
+      decision,
+      changes: endDecision(decision),
+      hasSubscribers: lockedStates[index]?.hasSubscribers ?? true,
+    }));
 
-  try {
-    const [, result] = await runPipelined(client, () => [
-      client.query("begin"),
-      work({ client, beginDecisions }),
-    ]);
     // After a failed write, PostgreSQL turns the pipelined COMMIT into a rollback.
     await runPipelined(client, () => [
-      ...buildDecisionQueries(decisions).map((query) => client.query(query)),
+      ...buildWriteQueries(homeDecisions).map((query) => client.query(query)),
       client.query("commit"),
     ]);
     client.release();
@@ -52,4 +64,30 @@ export async function runHomeTransaction<Result>(
     );
     throw error;
   }
+}
+
+/** Locks in id order, which rules out deadlocks. Returns the ids that it locked. */
+async function lockHomes(
+  client: pg.PoolClient,
+  homeIds: string[],
+  mode: LockMode,
+): Promise<Set<string>> {
+  const { rows } = await client.query<{ id: string }>({
+    name: `lock-homes-${mode}`,
+    text: `select id from homes where id = any($1) order by id
+      for no key update ${mode === "skip" ? "skip locked" : ""}`,
+    values: [homeIds],
+  });
+  return new Set(rows.map(({ id }) => id));
+}
+
+function buildWriteQueries(homeDecisions: HomeDecision[]): pg.QueryConfig[] {
+  const rows = homeDecisions.map(({ decision }) => ({ id: decision.state.home.id }));
+  const selection = { name: "locked", sql: LOCKED_HOMES_SQL, rows };
+  const { deletions, writes } = collectDecisionRows(homeDecisions);
+  const jobs = buildNoticeJobs(homeDecisions.flatMap(({ decision }) => decision.notices));
+  if (jobs.length > 0) writes.set("addJobs", jobs);
+  return [deletions, writes]
+    .filter(({ size }) => size > 0)
+    .map((writeRows) => buildWriteQuery(selection, writeRows));
 }

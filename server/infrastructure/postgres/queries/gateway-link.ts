@@ -13,11 +13,11 @@ export type CommandQueue = {
 };
 
 export async function readArmHistory(
-  client: pg.PoolClient,
+  pool: pg.Pool,
   homeId: string,
   since: EpochMs,
 ): Promise<ArmEvent[]> {
-  const { rows } = await client.query<ArmEvent>({
+  const { rows } = await pool.query<ArmEvent>({
     name: "read-arm-history",
     text: `select type, occurred_at as "occurredAt", details from events
       where home_id = $1 and type in ('armed', 'disarmed') and occurred_at >= $2

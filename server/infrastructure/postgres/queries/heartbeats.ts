@@ -1,7 +1,8 @@
 import type pg from "pg";
 import type { EpochMs } from "../../../domain/time";
 import type { GatewayCredentials } from "../../secrets";
-import { BROADCAST_CHANNEL } from "../broadcast-payloads";
+import { BROADCAST_CHANNEL } from "../broadcast-channel";
+import { HAS_SUBSCRIBERS } from "../HomeSubscriptions";
 import { GATEWAY_COLUMNS } from "../home-store/columns";
 import { buildSelectList } from "../home-store/record-sql";
 
@@ -24,7 +25,7 @@ const UPDATE_LAST_SEEN_SQL = `
         "clockOffsetMs" bigint, firmware text, "bootId" text)
     ) with ordinality as input,
     lateral (
-      select id as locked_home_id, siren_alert_id, siren_timeout_at from homes
+      select id as locked_home_id, siren_alert_id, siren_timeout_at, subscriber_pids from homes
       where id = (select home_id from gateways where serial = input.serial)
         and "secretHash" = (select secret_hash from gateway_devices where serial = input.serial)
       for no key update skip locked
@@ -39,14 +40,14 @@ const UPDATE_LAST_SEEN_SQL = `
       and (heartbeat.firmware is null or heartbeat.firmware = gateways.firmware)
       and ("bootId" is null or "bootId" = boot_id)
     ) is true
-    returning gateways.*, ordinality, siren_alert_id, siren_timeout_at
+    returning gateways.*, ordinality, siren_alert_id, siren_timeout_at, subscriber_pids
   )
-  select ordinality - 1, id, pg_notify('${BROADCAST_CHANNEL}', home_id || ' ' || (
-    select to_json(broadcast) from (
+  select json_agg(json_build_array(ordinality - 1, id)), count(pg_notify('${BROADCAST_CHANNEL}', (
+    select to_json(broadcast)::text from (
       select 'heartbeatRecorded' as kind, siren_alert_id as "sirenAlertId",
         siren_timeout_at as "sirenTimeoutAt", ${buildSelectList(GATEWAY_COLUMNS)}
     ) as broadcast
-  ))
+  ))) filter (where ${HAS_SUBSCRIBERS})
   from updated`;
 
 /**
@@ -57,12 +58,12 @@ export async function updateLastSeenTimes(
   pool: pg.Pool,
   heartbeats: HeartbeatRow[],
 ): Promise<(string | null)[]> {
-  const { rows } = await pool.query<[index: number, pairingId: string]>({
+  const { rows } = await pool.query<[[index: number, pairingId: string][] | null]>({
     name: "update-last-seen-times",
     text: UPDATE_LAST_SEEN_SQL,
     values: [JSON.stringify(heartbeats)],
     rowMode: "array",
   });
-  const pairingIds = new Map(rows);
+  const pairingIds = new Map(rows[0]?.[0]);
   return heartbeats.map((_, index) => pairingIds.get(index) ?? null);
 }

@@ -1,7 +1,14 @@
+import { MINUTE_MS } from "@sillwatch/contract";
 import { sql } from "kysely";
 import type { SweepState } from "../../../domain/downtime";
 import type { EpochMs } from "../../../domain/time";
 import type { Database } from "../database";
+
+/**
+ * The divisor of the generated column `last_seen_period`. Two heartbeats in three leave that indexed
+ * column unchanged, and a gateway seen in the last two minutes is outside the scanned range.
+ */
+const LAST_SEEN_PERIOD_MS = 3 * MINUTE_MS;
 
 type Deadlines = { now: EpochMs; heartbeatCutoff: EpochMs; includesSensors: boolean };
 
@@ -44,8 +51,9 @@ export async function findDueHomeIds(
     .selectFrom("gateways")
     .select("homeId")
     .where("status", "=", "online")
+    .where("lastSeenPeriod", "<=", Math.floor(heartbeatCutoff / LAST_SEEN_PERIOD_MS))
     .where("lastSeenAt", "<=", heartbeatCutoff)
-    .orderBy("lastSeenAt")
+    .orderBy("lastSeenPeriod")
     .limit(limit);
   const query = sql<{ homeId: string }>`${homes} union ${sensors} union ${gateways}`;
   const { rows } = await query.execute(database);

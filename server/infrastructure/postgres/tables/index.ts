@@ -1,5 +1,5 @@
 import type { GatewayType, Role } from "@sillwatch/contract";
-import type { JSONColumnType } from "kysely";
+import type { GeneratedAlways, JSONColumnType } from "kysely";
 import type { Downtime } from "../../../domain/downtime";
 import type {
   EventRecord,
@@ -27,7 +27,7 @@ export type Tables = AccountTables &
       secretHash: string;
       createdAt: EpochMs;
     };
-    gateways: GatewayRecord;
+    gateways: GatewayRecord & { lastSeenPeriod: GeneratedAlways<number | null> };
     sensors: SensorRecord;
     events: Omit<EventRecord & EventReview, "userName" | "reviewedByName">;
     /** Deleted homes whose events are still being deleted in batches. */

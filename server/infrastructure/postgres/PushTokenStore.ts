@@ -1,0 +1,50 @@
+import type { PushToken } from "@sillwatch/contract";
+import type pg from "pg";
+import type { Recipient } from "../../domain/notifications/recipient";
+import { Batcher } from "../Batcher";
+
+type TokensByUserId = Map<string, PushToken[]>;
+
+/** The push sender's access to device tokens. It asks once for each send. */
+export class PushTokenStore {
+  readonly #primedTokens: TokensByUserId = new Map();
+  readonly #reader = new Batcher<string[], TokensByUserId>({
+    processBatch: async (userIdLists) => {
+      const tokensByUserId = await this.#readTokens(userIdLists.flat());
+      return userIdLists.map(() => tokensByUserId);
+    },
+    getItemSize: (userIds) => userIds.length,
+    maxBatchSize: 1_000,
+    maxQueueLength: 100_000,
+  });
+
+  constructor(private readonly pool: pg.Pool) {}
+
+  /** Answers from `recipients`, which were just read, until this turn of the event loop ends. */
+  primeTokens(recipients: Recipient[]): void {
+    for (const { userId, pushTokens } of recipients) this.#primedTokens.set(userId, pushTokens);
+    setImmediate(() => this.#primedTokens.clear());
+  }
+
+  async getTokens(userIds: string[]): Promise<PushToken[]> {
+    const isPrimed = userIds.every((userId) => this.#primedTokens.has(userId));
+    const tokensByUserId = isPrimed ? this.#primedTokens : await this.#reader.submit(userIds);
+    return userIds.flatMap((userId) => tokensByUserId.get(userId) ?? []);
+  }
+
+  async deleteToken(token: string): Promise<void> {
+    await this.pool.query("delete from push_tokens where token = $1", [token]);
+    this.#primedTokens.clear();
+  }
+
+  async #readTokens(userIds: string[]): Promise<TokensByUserId> {
+    const tokensByUserId: TokensByUserId = new Map(userIds.map((userId) => [userId, []]));
+    const { rows } = await this.pool.query<PushToken>({
+      name: "read-push-tokens",
+      text: 'select user_id as "userId", token, platform from push_tokens where user_id = any($1)',
+      values: [[...tokensByUserId.keys()]],
+    });
+    for (const token of rows) tokensByUserId.get(token.userId)?.push(token);
+    return tokensByUserId;
+  }
+}

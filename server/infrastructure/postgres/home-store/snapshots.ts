@@ -1,0 +1,131 @@
+import type pg from "pg";
+import type { Notice } from "../../../domain/notifications/notice";
+import type { OutboxEntry } from "../../jobs/notice-outbox";
+import type { GatewayCredentials } from "../../secrets";
+import { collectDecisionRows, type HomeDecision, isHomeRowWritten } from "./decision-rows";
+import { buildStoredHomeColumns, type StoredHome } from "./read-states";
+import { buildInputSql } from "./record-sql";
+import { buildWriteQuery, type WriteResult } from "./write-statements";
+
+// Optimistic concurrency for gateway messages: read without a lock, and write only if nothing changed.
+
+/** A version is a row's `xmin`, which PostgreSQL replaces at each update, whoever makes it. */
+export type HomeSnapshot = StoredHome & {
+  homeVersion: string;
+  gatewayVersion: string;
+  /** Deduplication keys that are known to be stored. The commit detects any others. */
+  storedKeys: string[];
+};
+
+export type SnapshotRequest = GatewayCredentials & { deduplicationKeys: string[] };
+
+/** A decision on `snapshot`, for the gateway that presented `secretHash`. It removes no device. */
+export type SnapshotDecision = HomeDecision & { secretHash: string; snapshot: HomeSnapshot };
+
+export type SnapshotCommit = {
+  /** By secret hash, for the decisions that were stored. */
+  newSnapshots: Map<string, HomeSnapshot>;
+  outboxEntry: OutboxEntry | null;
+};
+
+const READ_SNAPSHOTS_SQL = `
+  select "secretHash", snapshot.*
+  from ${buildInputSql({ serial: "text", secretHash: "text", deduplicationKeys: "text[]" })}
+  left join lateral (
+    select ${buildStoredHomeColumns("true")},
+      xmin as "homeVersion",
+      (select xmin from gateways where home_id = homes.id) as "gatewayVersion",
+      to_json(array(${buildStoredKeysSql("homes.id")})) as "storedKeys"
+    from homes where id = (select home_id from gateways where serial = input.serial) offset 0
+  ) as snapshot on true
+  where "secretHash" = (select secret_hash from gateway_devices where serial = input.serial)`;
+
+/** If a home changes between the statement's start and its lock, PostgreSQL checks `xmin` again. */
+const LOCK_UNCHANGED_HOMES_SQL = `
+  select id
+  from ${buildInputSql({ homeId: "uuid", homeVersion: "xid", gatewayVersion: "xid", secretHash: "text", deduplicationKeys: "text[]" })},
+  lateral (
+    select id from homes where id = "homeId" and xmin = "homeVersion" for no key update skip locked
+  ) as home
+  where (
+    select gateways.xmin = "gatewayVersion"
+      and "secretHash" = (select secret_hash from gateway_devices where serial = gateways.serial)
+      and not exists (${buildStoredKeysSql('"homeId"')})
+    from gateways where home_id = "homeId"
+  )`;
+
+/** Maps each valid secret hash to the snapshot of its gateway's home, or to null if it has none. */
+export async function readSnapshots(
+  pool: pg.Pool,
+  requests: SnapshotRequest[],
+): Promise<Map<string, HomeSnapshot | null>> {
+  const { rows } = await pool.query<{ secretHash: string } & (HomeSnapshot | { home: null })>({
+    name: "read-snapshots",
+    text: READ_SNAPSHOTS_SQL,
+    values: [JSON.stringify(requests)],
+  });
+  return new Map(rows.map((row) => [row.secretHash, row.home === null ? null : row]));
+}
+
+/**
+ * Commits, in one statement, each decision whose snapshot is current and whose home is not locked.
+ * Nothing of the other decisions is stored.
+ */
+export async function commitUnchangedHomes(
+  pool: pg.Pool,
+  allDecisions: SnapshotDecision[],
+): Promise<SnapshotCommit> {
+  // A replaced gateway or secret can leave a second snapshot of a home, and writes are by home.
+  const decisionsByHomeId = new Map(allDecisions.map((entry) => [entry.snapshot.home.id, entry]));
+  const decisions = [...decisionsByHomeId.values()];
+  if (decisions.length === 0) return { newSnapshots: new Map(), outboxEntry: null };
+
+  const { rows } = await pool.query(buildCommitQuery(decisions));
+  const { transactionId, writtenHomeIds, outboxEntryId }: WriteResult = rows[0];
+
+  const newSnapshots = new Map<string, HomeSnapshot>();
+  const notices: Notice[] = [];
+  for (const written of writtenHomeIds.flatMap((homeId) => decisionsByHomeId.get(homeId) ?? [])) {
+    newSnapshots.set(written.secretHash, createNextSnapshot(written, transactionId));
+    notices.push(...written.decision.notices);
+  }
+  return { newSnapshots, outboxEntry: outboxEntryId ? { id: outboxEntryId, notices } : null };
+}
+
+function buildCommitQuery(decisions: SnapshotDecision[]): pg.QueryConfig {
+  const rows = decisions.map(({ secretHash, snapshot, decision }) => ({
+    homeId: snapshot.home.id,
+    homeVersion: snapshot.homeVersion,
+    gatewayVersion: snapshot.gatewayVersion,
+    secretHash,
+    deduplicationKeys: decision.newEvents.map(({ deduplicationKey }) => deduplicationKey),
+  }));
+  const { writes } = collectDecisionRows(decisions);
+  const notices = decisions.flatMap(({ decision }) => decision.notices);
+  if (notices.length > 0) writes.set("insertOutboxEntry", notices);
+  return buildWriteQuery({ name: "unchanged", sql: LOCK_UNCHANGED_HOMES_SQL, rows }, writes);
+}
+
+function createNextSnapshot(
+  { snapshot, decision, changes }: SnapshotDecision,
+  transactionId: string,
+): HomeSnapshot {
+  const { home, gateway } = decision.state;
+  return {
+    home,
+    gateway,
+    sensors: snapshot.sensors.map(
+      (sensor) => changes.sensors.find(({ id }) => id === sensor.id) ?? sensor,
+    ),
+    hasSubscribers: snapshot.hasSubscribers,
+    homeVersion: isHomeRowWritten(decision, changes) ? transactionId : snapshot.homeVersion,
+    gatewayVersion: changes.gateway ? transactionId : snapshot.gatewayVersion,
+    storedKeys: [],
+  };
+}
+
+/** `is true` hides the home from the planner, which could otherwise scan that home's history. */
+function buildStoredKeysSql(homeId: string): string {
+  return `select deduplication_key from events
+    where deduplication_key = any("deduplicationKeys") and (events.home_id = ${homeId}) is true`;
+}

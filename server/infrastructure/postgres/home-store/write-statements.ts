@@ -1,0 +1,85 @@
+import type pg from "pg";
+import { ADD_JOBS_SQL } from "../../jobs/job-queue";
+import { BROADCAST_CHANNEL } from "../broadcast-channel";
+import { EVENT_COLUMNS, GATEWAY_COLUMNS, HOME_COLUMNS, SENSOR_COLUMNS } from "./columns";
+import { buildInputSql, buildInsertSql, buildUpdateSql } from "./record-sql";
+
+const IS_WRITABLE = '"homeId" = any(array(table writable_homes))';
+
+/** Each write takes a JSON array of rows as `$1`, and leaves out those of unwritable homes. */
+const WRITES = {
+  deleteGateways: `delete from gateways using ${buildInputSql({ homeId: "uuid" })}
+    where home_id = "homeId" and ${IS_WRITABLE}`,
+  deleteSensors: `delete from sensors using ${buildInputSql({ homeId: "uuid", id: "uuid" })}
+    where sensors.id = input.id and ${IS_WRITABLE}`,
+  insertGateways: buildInsertSql("gateways", GATEWAY_COLUMNS, IS_WRITABLE),
+  insertSensors: buildInsertSql("sensors", SENSOR_COLUMNS, IS_WRITABLE),
+  insertEvents: buildInsertSql("events", EVENT_COLUMNS, IS_WRITABLE),
+  updateHomes: buildUpdateSql("homes", HOME_COLUMNS, `homes.id = "homeId" and ${IS_WRITABLE}`),
+  updateGateways: buildUpdateSql(
+    "gateways",
+    GATEWAY_COLUMNS,
+    `home_id = "homeId" and ${IS_WRITABLE}`,
+  ),
+  updateSensors: buildUpdateSql(
+    "sensors",
+    SENSOR_COLUMNS,
+    `sensors.id = input.id and ${IS_WRITABLE}`,
+  ),
+  // A review during the entry delay was of an opening, not of the alarm that it became.
+  escalateEvents: `update events
+    set incident_id = "incidentId", reviewed_by = null, reviewed_at = null, review_note = null
+    from ${buildInputSql({ homeId: "uuid", id: "uuid", incidentId: "uuid" })}
+    where events.id = input.id and ${IS_WRITABLE}`,
+  publishBroadcasts: `select count(pg_notify('${BROADCAST_CHANNEL}', broadcast::text))
+    from ${buildInputSql({ homeId: "uuid", broadcast: "json" })} where ${IS_WRITABLE}`,
+  insertOutboxEntry: `insert into notice_outbox (id, home_ids, notices)
+    values (gen_random_uuid(), array(table writable_homes), $1) returning id as "outboxEntryId"`,
+  // Only for locked homes, which are all writable.
+  addJobs: ADD_JOBS_SQL,
+};
+
+export type WriteName = keyof typeof WRITES;
+
+export type WriteRows = Map<WriteName, object[]>;
+
+/** `sql` selects the ids of the homes to write, from `rows`, which it takes as JSON in `$1`. */
+export type HomeSelection = { name: string; sql: string; rows: object[] };
+
+/** The one row that a write statement returns. */
+export type WriteResult = {
+  transactionId: string;
+  writtenHomeIds: string[];
+  outboxEntryId?: string;
+};
+
+const preparedStatements = new Map<string, { name: string; text: string }>();
+
+/** Makes one prepared statement of all the writes, which costs less than a statement for each. */
+export function buildWriteQuery(selection: HomeSelection, writeRows: WriteRows): pg.QueryConfig {
+  const names = [...writeRows.keys()].sort();
+  const key = `${selection.name} ${names}`;
+  const statement = preparedStatements.get(key) ?? {
+    name: `write-decisions-${preparedStatements.size}`,
+    text: buildWriteSql(selection.sql, names),
+  };
+  preparedStatements.set(key, statement);
+  const inputs = [selection.rows, ...names.map((name) => writeRows.get(name))];
+  return { ...statement, values: inputs.map((rows) => JSON.stringify(rows)) };
+}
+
+function buildWriteSql(selectionSql: string, names: WriteName[]): string {
+  const definitions = names.map(
+    (name, index) => `${name} as (${WRITES[name].replace("$1", () => `$${index + 2}`)})`,
+  );
+  // PostgreSQL runs a SELECT in WITH only if the main query reads it.
+  const reads = names
+    .filter((name) => /^select|returning/.test(WRITES[name]))
+    .map((name) => `(table ${name})`);
+  const resultColumns = [
+    'pg_current_xact_id()::xid as "transactionId"',
+    'to_json(array(table writable_homes)) as "writtenHomeIds"',
+  ];
+  return `with ${[`writable_homes as materialized (${selectionSql})`, ...definitions].join(", ")}
+    select ${[...resultColumns, ...reads].join(", ")}`;
+}

@@ -1,0 +1,10 @@
+export const NOTICE_OUTBOX_MIGRATION = `
+  create table notice_outbox (
+    id uuid primary key,
+    home_ids uuid[] not null,
+    notices text not null,
+    created_at timestamptz not null default now()
+  );
+  -- A row is almost never read, so its JSON is neither validated nor compressed.
+  alter table notice_outbox alter column notices set storage external;
+`;
