@@ -1,28 +1,32 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "@/design-system";
+import { StyleSheet, View } from "react-native";
+import { IconButton, layout, SectionLabel, SPACING } from "@/design-system";
 import { ArmSection } from "@/screens/dashboard/arm-section";
 import { DeliveryNotices } from "@/screens/dashboard/delivery-notices";
-import { SensorSection } from "@/screens/dashboard/sensor-section";
+import { SensorListEnd } from "@/screens/dashboard/sensor-list-end";
 import { UnreviewedAlerts } from "@/screens/dashboard/unreviewed-alerts";
+import { useSensorRenderer } from "@/screens/dashboard/use-sensor-renderer";
 import { WarningBanner } from "@/screens/dashboard/warning-banner";
 import { WatchOverSection } from "@/screens/dashboard/watch-over-section";
 import { WeatherSection } from "@/screens/dashboard/weather-section";
 import { useDashboard, useHomeSummary } from "@/screens/hooks/use-homes";
 import type { TabScreenProps } from "@/screens/navigation/params";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
-import { ScreenShell } from "@/screens/shell/screen-shell";
+import { ListScreenShell } from "@/screens/shell/list-screen-shell";
 
 export function DashboardScreen({ homeId }: TabScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const resource = useDashboard(homeId);
   const summary = useHomeSummary(homeId);
-  const home = resource.data?.home ?? summary;
+  const dashboard = resource.data;
+  const home = dashboard?.home ?? summary;
+  const renderSensor = useSensorRenderer(dashboard);
 
   // Only one banner precedes the arm card, so that the toggle never needs scrolling to.
   return (
-    <ScreenShell
+    <ListScreenShell
       placement="tab"
       title={home?.name ?? t("common.tabs.Dashboard")}
       action={
@@ -34,22 +38,37 @@ export function DashboardScreen({ homeId }: TabScreenProps): ReactElement {
       }
       resource={resource}
       timezone={home?.timezone}
-    >
-      {(dashboard) => (
-        <>
-          <WarningBanner home={dashboard.home} warnings={dashboard.warnings} />
-          <ArmSection dashboard={dashboard} isLive={resource.freshness === "live"} />
-          <UnreviewedAlerts alerts={dashboard.alerts} timezone={dashboard.home.timezone} />
-          <DeliveryNotices hasPushSender={dashboard.capabilities.push} />
-          <WatchOverSection dashboard={dashboard} />
-          <SensorSection dashboard={dashboard} />
-          <WeatherSection
-            home={dashboard.home}
-            weather={dashboard.weather}
-            capabilities={dashboard.capabilities}
-          />
-        </>
-      )}
-    </ScreenShell>
+      ListHeaderComponent={
+        dashboard && (
+          <View style={[layout.stack, styles.header]}>
+            <WarningBanner home={dashboard.home} warnings={dashboard.warnings} />
+            <ArmSection dashboard={dashboard} isLive={resource.freshness === "live"} />
+            <UnreviewedAlerts alerts={dashboard.alerts} timezone={dashboard.home.timezone} />
+            <DeliveryNotices hasPushSender={dashboard.capabilities.push} />
+            <WatchOverSection dashboard={dashboard} />
+            <SectionLabel>{t("dashboard.sensors.title")}</SectionLabel>
+          </View>
+        )
+      }
+      data={dashboard?.sensors}
+      renderItem={renderSensor}
+      ListFooterComponent={
+        dashboard && (
+          <View style={[layout.stack, dashboard.sensors.length > 0 && styles.footer]}>
+            <SensorListEnd dashboard={dashboard} />
+            <WeatherSection
+              home={dashboard.home}
+              weather={dashboard.weather}
+              capabilities={dashboard.capabilities}
+            />
+          </View>
+        )
+      }
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: SPACING.gap },
+  footer: { paddingTop: SPACING.gap },
+});

@@ -1,4 +1,4 @@
-import { SECOND_MS } from "@sillwatch/contract";
+import { MINUTE_MS, SECOND_MS } from "@sillwatch/contract";
 import { installProbes } from "../../bench/app/setup/install-probes";
 import { createHome, expect, test } from "../harness/browser";
 import { getButton, waitForCachedText } from "./helpers";
@@ -60,6 +60,44 @@ test("a heartbeat and the clock's seconds render no row", async ({ page, server,
 
   await waitForCachedText(page, (await home.getDashboard()).gateway.lastSeenAt);
   expect(await takeRenderedRows(page)).toEqual([]);
+});
+
+test("the clock's seconds render no control", async ({ page, server, openApp }) => {
+  await page.clock.install();
+  await openDashboard({ page, server, openApp });
+
+  await page.clock.runFor(5 * SECOND_MS);
+
+  const { componentCount, labels } = await page.evaluate(() => window.probes.takeRenders());
+  expect(componentCount).toBeGreaterThan(0);
+  expect(labels).toEqual([]);
+});
+
+test("a minute that changes no text renders no row", async ({ page, server, openApp }) => {
+  await page.clock.install();
+  await openDashboard({ page, server, openApp });
+
+  await page.clock.runFor(MINUTE_MS + SECOND_MS);
+
+  expect(await takeRenderedRows(page)).toEqual([]);
+});
+
+test("a dashboard of 40 sensors mounts its last rows on scrolling", async ({
+  page,
+  server,
+  openApp,
+}) => {
+  const { home, homeId, owner } = await createHome(server, { sensor: { name: "Window 0" } });
+  for (let index = 1; index < 40; index++) await home.addSensor({ name: `Window ${index}` });
+  await openApp(owner, { path: `homes/${homeId}` });
+  const rows = getButton(page, /^Window/);
+  await expect(rows.nth(15)).toBeAttached();
+  expect(await rows.count()).toBeLessThan(30);
+
+  await expect(async () => {
+    await rows.last().scrollIntoViewIfNeeded();
+    expect(await getButton(page, /^Window 39/).count()).toBe(1);
+  }).toPass();
 });
 
 test("a press on Silence alarm survives a burst of 30 detections", async ({

@@ -1,33 +1,19 @@
-import { type Dashboard, MINUTE_MS } from "@sillwatch/contract";
+import type { Dashboard } from "@sillwatch/contract";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ListRow, SectionLabel, SettingRow, Text } from "@/design-system";
-import { isFuture } from "@/domain/protection";
-import { SensorRow } from "@/screens/dashboard/sensor-row";
-import { useServerNow, useTimeFormat } from "@/screens/hooks/use-time";
+import { ListRow, SettingRow, Text } from "@/design-system";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
 
 type OwnerRowsProps = { homeId: string; hasSensors: boolean };
 
-export function SensorSection({ dashboard }: { dashboard: Dashboard }): ReactElement {
+/** What follows the last sensor: the empty state, and the owner's actions. */
+export function SensorListEnd({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { home, gateway, sensors } = dashboard;
   const { t } = useTranslation();
-  const timeFormat = useTimeFormat(home.timezone);
-  const isWatchOverPaused = isFuture(home.watchOverPausedUntil, useServerNow(MINUTE_MS));
   const hasPairedGateway = gateway !== null && gateway.status !== "pairing";
 
   return (
     <>
-      <SectionLabel>{t("dashboard.sensors.title")}</SectionLabel>
-      {sensors.map((sensor) => (
-        <SensorRow
-          key={sensor.id}
-          sensor={sensor}
-          timeFormat={timeFormat}
-          offlineSince={gateway?.status === "offline" ? gateway.lastSeenAt : null}
-          isWatchOverPaused={isWatchOverPaused}
-        />
-      ))}
       {sensors.length === 0 && (
         <Text color="muted">
           {hasPairedGateway
