@@ -10,6 +10,8 @@ import type { ScreenProps } from "@/screens/navigation/params";
 import { ListScreenShell } from "@/screens/shell/list-screen-shell";
 
 const TICK_INTERVAL_MS = 5 * SECOND_MS;
+/** As many as a phone shows. */
+const FIRST_PAINT_CARD_COUNT = 6;
 
 export function HomeListScreen({ navigation }: ScreenProps<"HomeList">): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +35,7 @@ export function HomeListScreen({ navigation }: ScreenProps<"HomeList">): ReactEl
       }
       resource={homes}
       data={homes.data}
+      initialNumToRender={FIRST_PAINT_CARD_COUNT}
       renderItem={({ item: home }) => (
         <HomeCard
           home={home}

@@ -19,6 +19,9 @@ import { useGetMembersQuery } from "@/store/api/members-api";
 import { useAppSelector } from "@/store/hooks";
 import { selectUserId } from "@/store/slices/session-slice";
 
+/** As many as a phone shows below the reachability card. */
+const FIRST_PAINT_ROW_COUNT = 6;
+
 export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -57,6 +60,7 @@ export function MembersScreen({ homeId }: TabScreenProps): ReactElement {
         timezone={home?.timezone}
         resource={resource}
         data={members}
+        initialNumToRender={FIRST_PAINT_ROW_COUNT}
         keyExtractor={(member) => member.userId}
         renderItem={({ item: member }) => (
           <MemberRow
