@@ -16,7 +16,7 @@ import { updateHomes } from "../services/homes/home-state";
 import { registerGateways } from "./gateway-registry";
 import type { AddCommand, AdminCommand } from "./parse-command";
 
-export type AdminContext = Pick<ServiceContext, "database" | "pool" | "clock">;
+export type AdminContext = Pick<ServiceContext, "database" | "pool" | "clock" | "relayOutboxEntry">;
 
 /** Keeps one INSERT far below PostgreSQL's 65,535 parameters. */
 const CHUNK_ROW_COUNT = 1_000;

@@ -35,7 +35,8 @@ async function executeCommand(command: AdminCommand): Promise<void> {
   await prepareDatabase(databaseUrl);
   const pool = createPool(databaseUrl, { max: 1, pipeline: true });
   try {
-    const context = { pool, database: createDatabase(pool), clock: Date };
+    // The servers take this command's notices from the outbox.
+    const context = { pool, database: createDatabase(pool), clock: Date, relayOutboxEntry() {} };
     await pipeline(formatJsonLines(runCommand(context, command)), process.stdout);
   } finally {
     await pool.end();

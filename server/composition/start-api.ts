@@ -6,7 +6,7 @@ import { createLookupPool } from "../infrastructure/postgres/pool";
 import type { ServiceContext } from "../services/context";
 import { CommandPoller } from "../services/gateway-link/CommandPoller";
 import { MessageReceiver } from "../services/gateway-link/MessageReceiver";
-import type { OutboxRelay } from "../services/notifications/OutboxRelay";
+import { SnapshotCache } from "../services/gateway-link/SnapshotCache";
 import type { CleanupStack } from "./CleanupStack";
 import type { Settings } from "./settings";
 
@@ -17,16 +17,22 @@ const GATEWAY_POOL_SIZE = 4;
 export async function startApi(
   context: ServiceContext,
   settings: Settings,
-  outboxRelay: OutboxRelay,
   cleanups: CleanupStack,
 ): Promise<{ url: string; isDatabaseConnected(): boolean }> {
-  const { clock, log, metrics } = context;
+  const { clock, log, metrics, relayOutboxEntry } = context;
   const { databaseUrl, host, port, trustProxy, metricsToken, webAppDirectory } = settings;
 
   const gatewayPool = createLookupPool(databaseUrl, GATEWAY_POOL_SIZE);
   cleanups.add(() => gatewayPool.end());
   const poller = new CommandPoller(gatewayPool, clock);
-  const gatewayLink = { receiver: new MessageReceiver(gatewayPool, clock, outboxRelay), poller };
+  const snapshotCache = new SnapshotCache();
+  const receiver = new MessageReceiver({
+    pool: gatewayPool,
+    clock,
+    relayOutboxEntry,
+    snapshotCache,
+  });
+  const gatewayLink = { receiver, poller };
 
   const authenticator = new Authenticator(context, trustProxy);
   const listener = new BroadcastListener(databaseUrl, log);
@@ -34,8 +40,7 @@ export async function startApi(
   const monitoring = { isDatabaseConnected, metrics, metricsToken };
   const app = createApp({ context, authenticator, gatewayLink, monitoring, webAppDirectory });
   const realtime = new RealtimeServer(app.server, context, authenticator, listener);
-  listener.addSubscriber(poller);
-  listener.addSubscriber(realtime);
+  for (const subscriber of [snapshotCache, poller, realtime]) listener.addSubscriber(subscriber);
   app.addHook("preClose", async () => {
     poller.close();
     realtime.close();

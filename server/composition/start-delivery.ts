@@ -7,7 +7,7 @@ import type { WorkerPoolSpec } from "../infrastructure/jobs/worker-pool";
 import { Mailer, SMTP_CONNECTION_COUNT } from "../infrastructure/mail/Mailer";
 import { createDatabase } from "../infrastructure/postgres/database";
 import { createRecipientReader } from "../infrastructure/postgres/queries/recipients";
-import type { ServiceContext } from "../services/context";
+import type { BaseContext } from "../services/context";
 import type { DeliveryContext, MailContext } from "../services/notifications/delivery-context";
 import { registerDeliveryMetrics } from "../services/notifications/delivery-metrics";
 import { MailThrottle } from "../services/notifications/MailThrottle";
@@ -29,9 +29,9 @@ type TaskHandler<Payload> = (
   attempt: JobAttempt,
 ) => Promise<void>;
 
-/** Starts the workers that send queued pushes and mail, and returns the gateway link's relay. */
+/** Starts the workers that send queued pushes and mail, and the relay that sends new pushes. */
 export function startDelivery(
-  context: ServiceContext,
+  context: BaseContext,
   { databaseUrl, smtpUrl, mailFrom }: Settings,
   cleanups: CleanupStack,
 ): OutboxRelay {

@@ -7,7 +7,7 @@ import { createDatabase } from "../infrastructure/postgres/database";
 import { PushTokenStore } from "../infrastructure/postgres/PushTokenStore";
 import { createLookupPool, createRequestPool } from "../infrastructure/postgres/pool";
 import { ACCOUNT_EXPIRY_TASK } from "../services/accounts/expiry";
-import type { ServiceContext } from "../services/context";
+import type { BaseContext, ServiceContext } from "../services/context";
 import { RETENTION_TASK } from "../services/history/retention";
 import { SupervisionTask } from "../services/homes/supervision";
 import { registerServerMetrics } from "../services/metrics";
@@ -40,8 +40,12 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const log = createLogger(settings.logLevel);
   const cleanups = new CleanupStack((error) => log.error({ err: error }, "A shutdown step failed"));
   try {
-    const context = await openContext(options, settings, log, cleanups);
-    const outboxRelay = startDelivery(context, settings, cleanups);
+    const baseContext = await openContext(options, settings, log, cleanups);
+    const outboxRelay = startDelivery(baseContext, settings, cleanups);
+    const context: ServiceContext = {
+      ...baseContext,
+      relayOutboxEntry: (entry) => outboxRelay.relayEntry(entry),
+    };
 
     const tasks = [
       new SupervisionTask(),
@@ -54,7 +58,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     cleanups.add(() => Promise.all(sweepLoops.map((loop) => loop.close())));
     cleanups.add(watchWeatherSource(context));
 
-    const { url, isDatabaseConnected } = await startApi(context, settings, outboxRelay, cleanups);
+    const { url, isDatabaseConnected } = await startApi(context, settings, cleanups);
     if (settings.metricsToken) registerServerMetrics(context, sweepLoops, isDatabaseConnected);
     // A sweep records that the service is up, so none runs before gateways can reach it.
     for (const loop of sweepLoops) loop.start();
@@ -77,7 +81,7 @@ async function openContext(
   { databaseUrl, publicUrl }: Settings,
   log: Logger,
   cleanups: CleanupStack,
-): Promise<ServiceContext> {
+): Promise<BaseContext> {
   await prepareDatabase(databaseUrl);
   const pool = createRequestPool(databaseUrl, APP_POOL_SIZE);
   cleanups.add(() => pool.end());

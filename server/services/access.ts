@@ -21,13 +21,13 @@ const NOT_FOUND_CODES: Record<HomeResourceTable, RefusalCode> = {
 
 /** Refuses another home's resource exactly like one that does not exist. */
 export async function authorizeCaller(
-  { database }: ServiceContext,
+  { pool }: ServiceContext,
   caller: Caller,
   { table, id }: HomeResource,
   requiredRole: Role,
 ): Promise<HomeCaller> {
   const membership = UUID_PATTERN.test(id)
-    ? await findMembership(database, caller.userId, table, id)
+    ? await findMembership(pool, caller.userId, table, id)
     : undefined;
   if (!membership) throw new RefusalError(NOT_FOUND_CODES[table]);
   if (requiredRole === "owner" && membership.role !== "owner") throw new RefusalError("ownerOnly");

@@ -4,10 +4,14 @@ import type { Registry } from "prom-client";
 import type { Adapters } from "../domain/ports/Adapters";
 import type { Clock } from "../domain/ports/Clock";
 import type { Database } from "../infrastructure/postgres/database";
+import type { HomeStoreContext } from "../infrastructure/postgres/home-store/home-transaction";
 import type { PushTokenStore } from "../infrastructure/postgres/PushTokenStore";
 
 /** What every use case is given. */
-export type ServiceContext = {
+export type ServiceContext = BaseContext & HomeStoreContext;
+
+/** What exists before delivery starts. */
+export type BaseContext = {
   /** Kysely on `pool`. Inside a transaction, use the transaction, or the pool can run dry. */
   database: Database;
   pool: pg.Pool;

@@ -5,7 +5,7 @@ import type { Database } from "../postgres/database";
 import { ADD_JOBS_SQL } from "./job-queue";
 import type { JobSpec } from "./job-spec";
 
-/** The notices of one commit of gateway messages. The same commit stores them in `notice_outbox`. */
+/** The notices of one transaction, which also stores them in `notice_outbox`. */
 export type OutboxEntry = { id: string; notices: Notice[] };
 
 /** In PostgreSQL's time, like the job queue's locks. A live process needs about a second at most. */

@@ -15,6 +15,8 @@ export type BroadcastSubscriber = {
   handleBroadcast(broadcast: Broadcast): void;
   /** Whether it needs the home's socket messages. A change takes a call of `updateSubscription`. */
   isHomeJoined?(homeId: string): boolean;
+  /** Called after this process has changed the home's row to subscribe or unsubscribe. */
+  handleSubscriptionUpdate?(homeId: string): void;
   /** Called after a reconnect, because broadcasts committed during the break are lost. */
   resynchronize(): Promise<void> | void;
 };
@@ -42,6 +44,7 @@ export class BroadcastListener {
   /** Resolves once writers know whether a subscriber has joined the home, or a reconnect is due. */
   async updateSubscription(homeId: string): Promise<void> {
     await this.#homeSubscriptions?.updateSubscription(homeId);
+    for (const subscriber of this.#subscribers) subscriber.handleSubscriptionUpdate?.(homeId);
   }
 
   async connect(): Promise<void> {

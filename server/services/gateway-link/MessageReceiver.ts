@@ -1,9 +1,7 @@
 import { setTimeout as delay } from "node:timers/promises";
 import { type GatewayEventsResponse, LIMITS, type RejectedMessage } from "@sillwatch/contract";
-import type pg from "pg";
 import { getClockOffsetMs } from "../../domain/gateway-link/message-time";
 import { parseMessage } from "../../domain/gateway-link/parse-message";
-import type { Clock } from "../../domain/ports/Clock";
 import { InvalidMessageError, RefusalError } from "../../domain/RefusalError";
 import { toIsoDateTime } from "../../domain/time";
 import { Batcher } from "../../infrastructure/Batcher";
@@ -13,13 +11,13 @@ import {
   updateLastSeenTimes,
 } from "../../infrastructure/postgres/queries/heartbeats";
 import type { GatewayCredentials } from "../../infrastructure/secrets";
-import type { OutboxRelay } from "../notifications/OutboxRelay";
 import {
+  commitSubmissions,
+  type GatewayLinkContext,
   type Receipt,
   type Submission,
-  SubmissionCommitter,
   type SubmissionResult,
-} from "./SubmissionCommitter";
+} from "./commit-messages";
 
 const BATCH_LIMITS = { maxBatchSize: 200, maxQueueLength: 10_000 };
 
@@ -27,30 +25,24 @@ const MAX_LOCK_RETRY_DELAY_MS = 25;
 
 /** Handles POST /gateway/events. */
 export class MessageReceiver {
-  readonly #committer: SubmissionCommitter;
   readonly #detectionBatcher: Batcher<Submission, SubmissionResult>;
   /** Heartbeats and check-ins have their own queue, so that a detection never waits in it. */
   readonly #routineBatcher: Batcher<Submission, SubmissionResult>;
   /** The fast path: nearly every message is a heartbeat that changes only times. */
-  readonly #heartbeatBatcher: Batcher<HeartbeatRow, string | null>;
+  readonly #heartbeatBatcher: Batcher<HeartbeatRow, Receipt | null>;
 
-  constructor(
-    pool: pg.Pool,
-    private readonly clock: Clock,
-    outboxRelay: OutboxRelay,
-  ) {
-    this.#committer = new SubmissionCommitter(pool, clock, outboxRelay);
+  constructor(private readonly context: GatewayLinkContext) {
     const options = {
       ...BATCH_LIMITS,
-      processBatch: (submissions: Submission[]) => this.#committer.commitSubmissions(submissions),
-      getItemKey: ({ secretHash }: Submission) => secretHash,
+      processBatch: (submissions: Submission[]) => commitSubmissions(context, submissions),
+      getItemKey: ({ serial }: Submission) => serial,
       getItemSize: ({ messages }: Submission) => Math.max(messages.length, 1),
     };
     this.#detectionBatcher = new Batcher({ ...options, canOverlap: true });
     this.#routineBatcher = new Batcher(options);
     this.#heartbeatBatcher = new Batcher({
       ...BATCH_LIMITS,
-      processBatch: (heartbeats) => updateLastSeenTimes(pool, heartbeats),
+      processBatch: (heartbeats) => this.#commitHeartbeats(heartbeats),
       canOverlap: true,
     });
   }
@@ -60,10 +52,11 @@ export class MessageReceiver {
     { serial, secretHash }: GatewayCredentials,
     body: unknown,
   ): Promise<GatewayEventsResponse> {
+    const { clock } = this.context;
     const items: unknown[] = Array.isArray(body) ? body : [body];
     if (items.length > LIMITS.gatewayMessagesPerRequest) throw new RefusalError("tooManyMessages");
 
-    const receivedAt = this.clock.now();
+    const receivedAt = clock.now();
     const parsedItems = items.map((item) => parseMessage(item, receivedAt));
     const messages = parsedItems.filter((item) => item.type !== "invalid");
     if (messages.some((message) => message.serial !== serial)) {
@@ -71,8 +64,10 @@ export class MessageReceiver {
     }
 
     const submission = { serial, secretHash, messages };
+    const heartbeat = findLoneHeartbeat(submission);
+    const heartbeatReceipt = heartbeat && (await this.#heartbeatBatcher.submit(heartbeat));
     const { pairingId, unknownSensorMessages } =
-      (await this.#commitLoneHeartbeat(submission)) ?? (await this.#commitSubmission(submission));
+      heartbeatReceipt ?? (await this.#commitSubmission(submission));
 
     const rejected: RejectedMessage[] = [];
     for (const [index, item] of parsedItems.entries()) {
@@ -83,24 +78,17 @@ export class MessageReceiver {
         rejected.push({ index, message: "sensor is not paired with this gateway" });
       }
     }
-    return { serverTime: toIsoDateTime(this.clock.now()), pairingId, rejected };
+    return { serverTime: toIsoDateTime(clock.now()), pairingId, rejected };
   }
 
-  /** Returns null if the fast path does not apply, and has then stored nothing. */
-  async #commitLoneHeartbeat({
-    serial,
-    secretHash,
-    messages,
-  }: Submission): Promise<Receipt | null> {
-    const [message] = messages;
-    if (message?.type !== "heartbeat" || messages.length > 1) return null;
-
-    const { receivedAt, firmware, bootId } = message;
-    const clockOffsetMs = getClockOffsetMs(message);
-    const row = { serial, secretHash, receivedAt, clockOffsetMs, firmware, bootId };
-    const pairingId = await this.#heartbeatBatcher.submit(row);
-    this.#committer.evictSnapshot(secretHash);
-    return pairingId === null ? null : { pairingId, unknownSensorMessages: [] };
+  /** Returns null for each heartbeat to which the fast path does not apply, and stores none of it. */
+  async #commitHeartbeats(heartbeats: HeartbeatRow[]): Promise<(Receipt | null)[]> {
+    const { pool, snapshotCache } = this.context;
+    const pairingIds = await updateLastSeenTimes(pool, heartbeats);
+    for (const { serial } of heartbeats) snapshotCache.evictSnapshot(serial);
+    return pairingIds.map((pairingId) =>
+      pairingId ? { pairingId, unknownSensorMessages: [] } : null,
+    );
   }
 
   /** Retries a conflict outside the batches, so that other homes do not wait with it. */
@@ -119,4 +107,12 @@ export class MessageReceiver {
     }
     throw new RefusalError("databaseUnavailable");
   }
+}
+
+function findLoneHeartbeat({ serial, secretHash, messages }: Submission): HeartbeatRow | null {
+  const message = messages[0];
+  if (message?.type !== "heartbeat" || messages.length > 1) return null;
+  const { receivedAt, firmware, bootId } = message;
+  const clockOffsetMs = getClockOffsetMs(message);
+  return { serial, secretHash, receivedAt, clockOffsetMs, firmware, bootId };
 }

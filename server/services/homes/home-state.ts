@@ -5,6 +5,7 @@ import { RefusalError } from "../../domain/RefusalError";
 import { toHome } from "../../domain/views/home-view";
 import { createClientDatabase, type Database } from "../../infrastructure/postgres/database";
 import {
+  type HomeStoreContext,
   type LockMode,
   runHomeTransaction,
 } from "../../infrastructure/postgres/home-store/home-transaction";
@@ -20,12 +21,12 @@ export async function getHomeState({ pool }: ServiceContext, homeId: string): Pr
 
 /** Locks those of `homeIds` that exist, runs `decide`, and commits the decisions with its queries. */
 export function updateHomes<Result>(
-  { pool, clock }: Pick<ServiceContext, "pool" | "clock">,
+  context: HomeStoreContext,
   homeIds: string[],
   decide: (decisions: Decision[], transaction: Database) => Result | Promise<Result>,
   lockMode: LockMode = "wait",
 ): Promise<Result> {
-  return runHomeTransaction(pool, clock, {
+  return runHomeTransaction(context, {
     homeIds,
     lockMode,
     decide: (decisions, client) => decide(decisions, createClientDatabase(client)),
@@ -33,7 +34,7 @@ export function updateHomes<Result>(
 }
 
 export function updateHome<Result>(
-  context: Pick<ServiceContext, "pool" | "clock">,
+  context: HomeStoreContext,
   homeId: string,
   decide: (decision: Decision, transaction: Database) => Result | Promise<Result>,
 ): Promise<Result> {

@@ -13,7 +13,6 @@ import { RefusalError } from "../../domain/RefusalError";
 import { toHome } from "../../domain/views/home-view";
 import { queueMail } from "../../infrastructure/jobs/queue-mail";
 import type { Database } from "../../infrastructure/postgres/database";
-import { findMembership } from "../../infrastructure/postgres/queries/access";
 import {
   findInviteByCode,
   insertInvite,
@@ -21,7 +20,11 @@ import {
   readPendingInvites,
   updateInviteStatus,
 } from "../../infrastructure/postgres/queries/invites";
-import { countMembers, insertMembership } from "../../infrastructure/postgres/queries/members";
+import {
+  countMembers,
+  insertMembership,
+  isMember,
+} from "../../infrastructure/postgres/queries/members";
 import { findUserByEmail } from "../../infrastructure/postgres/queries/users";
 import { createRandomCode, UNAMBIGUOUS_CHARACTERS } from "../../infrastructure/secrets";
 import type { Caller, HomeCaller } from "../access";
@@ -78,8 +81,8 @@ export async function acceptInvite(
   const { homeId } = match;
 
   return updateHome(context, homeId, async ({ now, state, broadcasts }, transaction) => {
-    const membership = await findMembership(transaction, userId, "homes", homeId);
-    if (membership) throw new RefusalError("alreadyMember", "code");
+    if (await isMember(transaction, homeId, userId))
+      throw new RefusalError("alreadyMember", "code");
     const invite = await lockInvite(transaction, homeId, match.id);
     if (!invite) throw new RefusalError("inviteNotFound", "code");
     assertInviteUsable(invite, now);

@@ -9,8 +9,8 @@ import { pushNotices } from "./push-task";
 const COMPLETION_DELAY_MS = 25;
 
 /**
- * Makes the first attempt at the pushes of the gateway messages that this process commits, without
- * a trip through the job queue. Their retries and their mail become jobs.
+ * Makes the first attempt at the pushes that this process commits, without a trip through
+ * the job queue. Their retries and their mail become jobs.
  */
 export class OutboxRelay {
   readonly #runningRelays = new Set<Promise<void>>();

@@ -8,7 +8,7 @@ import { LRUCache } from "lru-cache";
 import type { Delivery } from "../../domain/notifications/delivery";
 import type { QueuedNotice } from "../../domain/notifications/notice";
 import type { EpochMs } from "../../domain/time";
-import type { ServiceContext } from "../context";
+import type { BaseContext } from "../context";
 import type { DeliveryMetrics } from "./delivery-metrics";
 import { buildPushPayload } from "./notice-content";
 
@@ -36,7 +36,7 @@ export class PushDispatcher {
   #waitingWorkerCount = 0;
 
   constructor(
-    private readonly context: ServiceContext,
+    private readonly context: BaseContext,
     private readonly metrics: DeliveryMetrics,
   ) {}
 

@@ -2,7 +2,7 @@ import { CHANNELS, type Channel } from "@sillwatch/contract";
 import { Counter, Gauge, Histogram } from "prom-client";
 import { readOldestJobAgeSeconds } from "../../infrastructure/jobs/job-queue";
 import { MAIL_TASKS, NOTICE_TASKS } from "../../infrastructure/jobs/notice-jobs";
-import type { ServiceContext } from "../context";
+import type { BaseContext } from "../context";
 
 export type DeliveryMetrics = {
   alarmToPushSeconds: Histogram;
@@ -14,7 +14,7 @@ const TASKS_BY_CHANNEL: Record<Channel, string[]> = {
   mail: [NOTICE_TASKS.mail, ...Object.values(MAIL_TASKS)],
 };
 
-export function registerDeliveryMetrics({ metrics, database }: ServiceContext): DeliveryMetrics {
+export function registerDeliveryMetrics({ metrics, database }: BaseContext): DeliveryMetrics {
   const registers = [metrics];
   new Gauge({
     name: "sillwatch_oldest_unsent_notice_seconds",

@@ -13,13 +13,14 @@ export type HomeDecision = { decision: Decision; changes: StateChanges; hasSubsc
 /** `deletions` must run first, because a new device can take the serial of a removed one. */
 export type DecisionRows = { deletions: WriteRows; writes: WriteRows };
 
-/** Returns the rows that store the new state and every effect of the decisions but their notices. */
+/** Returns the rows that store the new state and every effect of the decisions. */
 export function collectDecisionRows(homeDecisions: HomeDecision[]): DecisionRows {
   const rows: DecisionRows = { deletions: new Map(), writes: new Map() };
   for (const { decision, changes, hasSubscribers } of homeDecisions) {
     addStateRows(rows, decision, changes);
     for (const event of decision.newEvents) addRow(rows.writes, "insertEvents", event);
     for (const event of decision.escalatedEvents) addRow(rows.writes, "escalateEvents", event);
+    for (const notice of decision.notices) addRow(rows.writes, "insertOutboxEntry", notice);
 
     const homeId = decision.state.home.id;
     const broadcasts = [

@@ -3,12 +3,19 @@ import { v7 as createId } from "uuid";
 import { beginDecision, endDecision } from "../../../domain/home/deadlines";
 import type { Decision } from "../../../domain/home/decision";
 import type { Clock } from "../../../domain/ports/Clock";
-import { buildNoticeJobs } from "../../jobs/notice-jobs";
+import type { OutboxEntry } from "../../jobs/notice-outbox";
 import { runPipelined } from "../pipelining";
 import { collectDecisionRows, type HomeDecision } from "./decision-rows";
 import { readHomeStates } from "./read-states";
 import { buildInputSql } from "./record-sql";
-import { buildWriteQuery } from "./write-statements";
+import { buildWriteQuery, type WriteResult } from "./write-statements";
+
+export type HomeStoreContext = {
+  pool: pg.Pool;
+  clock: Clock;
+  /** Starts delivery. An entry that it ignores is queued by a server's sweep within seconds. */
+  relayOutboxEntry(entry: OutboxEntry): void;
+};
 
 /** A batch skips locked homes, so that one stalled transaction delays no other home. */
 export type LockMode = "wait" | "skip";
@@ -27,8 +34,7 @@ const LOCKED_HOMES_SQL = `select id from ${buildInputSql({ id: "uuid" })}`;
  * must be in pipeline mode: BEGIN travels with the reads and COMMIT with the writes.
  */
 export async function runHomeTransaction<Result>(
-  pool: pg.Pool,
-  clock: Clock,
+  { pool, clock, relayOutboxEntry }: HomeStoreContext,
   { homeIds, lockMode, decide }: HomeTransaction<Result>,
 ): Promise<Result> {
   const client = await pool.connect();
@@ -51,10 +57,12 @@ export async function runHomeTransaction<Result>(
     }));
 
     // After a failed write, PostgreSQL turns the pipelined COMMIT into a rollback.
-    await runPipelined(client, () => [
-      ...buildWriteQueries(homeDecisions).map((query) => client.query(query)),
+    const writeResults = await runPipelined(client, () => [
+      ...buildWriteQueries(homeDecisions).map((query) => client.query<WriteResult>(query)),
       client.query("commit"),
     ]);
+    const id = writeResults.at(-2)?.rows[0]?.outboxEntryId;
+    if (id) relayOutboxEntry({ id, notices: decisions.flatMap(({ notices }) => notices) });
     client.release();
     return result;
   } catch (error) {
@@ -85,8 +93,6 @@ function buildWriteQueries(homeDecisions: HomeDecision[]): pg.QueryConfig[] {
   const rows = homeDecisions.map(({ decision }) => ({ id: decision.state.home.id }));
   const selection = { name: "locked", sql: LOCKED_HOMES_SQL, rows };
   const { deletions, writes } = collectDecisionRows(homeDecisions);
-  const jobs = buildNoticeJobs(homeDecisions.flatMap(({ decision }) => decision.notices));
-  if (jobs.length > 0) writes.set("addJobs", jobs);
   return [deletions, writes]
     .filter(({ size }) => size > 0)
     .map((writeRows) => buildWriteQuery(selection, writeRows));

@@ -1,4 +1,5 @@
 import type pg from "pg";
+import type { GatewayRecord } from "../../../domain/home/state";
 import type { Notice } from "../../../domain/notifications/notice";
 import type { OutboxEntry } from "../../jobs/notice-outbox";
 import type { GatewayCredentials } from "../../secrets";
@@ -11,6 +12,8 @@ import { buildWriteQuery, type WriteResult } from "./write-statements";
 
 /** A version is a row's `xmin`, which PostgreSQL replaces at each update, whoever makes it. */
 export type HomeSnapshot = StoredHome & {
+  gateway: GatewayRecord;
+  secretHash: string;
   homeVersion: string;
   gatewayVersion: string;
   /** Deduplication keys that are known to be stored. The commit detects any others. */
@@ -19,8 +22,8 @@ export type HomeSnapshot = StoredHome & {
 
 export type SnapshotRequest = GatewayCredentials & { deduplicationKeys: string[] };
 
-/** A decision on `snapshot`, for the gateway that presented `secretHash`. It removes no device. */
-export type SnapshotDecision = HomeDecision & { secretHash: string; snapshot: HomeSnapshot };
+/** A decision on `snapshot`, which removes no device. */
+export type SnapshotDecision = HomeDecision & { snapshot: HomeSnapshot };
 
 export type SnapshotCommit = {
   /** By secret hash, for the decisions that were stored. */
@@ -59,7 +62,7 @@ export async function readSnapshots(
   pool: pg.Pool,
   requests: SnapshotRequest[],
 ): Promise<Map<string, HomeSnapshot | null>> {
-  const { rows } = await pool.query<{ secretHash: string } & (HomeSnapshot | { home: null })>({
+  const { rows } = await pool.query<HomeSnapshot | { secretHash: string; home: null }>({
     name: "read-snapshots",
     text: READ_SNAPSHOTS_SQL,
     values: [JSON.stringify(requests)],
@@ -86,23 +89,21 @@ export async function commitUnchangedHomes(
   const newSnapshots = new Map<string, HomeSnapshot>();
   const notices: Notice[] = [];
   for (const written of writtenHomeIds.flatMap((homeId) => decisionsByHomeId.get(homeId) ?? [])) {
-    newSnapshots.set(written.secretHash, createNextSnapshot(written, transactionId));
+    newSnapshots.set(written.snapshot.secretHash, createNextSnapshot(written, transactionId));
     notices.push(...written.decision.notices);
   }
   return { newSnapshots, outboxEntry: outboxEntryId ? { id: outboxEntryId, notices } : null };
 }
 
 function buildCommitQuery(decisions: SnapshotDecision[]): pg.QueryConfig {
-  const rows = decisions.map(({ secretHash, snapshot, decision }) => ({
+  const rows = decisions.map(({ snapshot, decision }) => ({
     homeId: snapshot.home.id,
     homeVersion: snapshot.homeVersion,
     gatewayVersion: snapshot.gatewayVersion,
-    secretHash,
+    secretHash: snapshot.secretHash,
     deduplicationKeys: decision.newEvents.map(({ deduplicationKey }) => deduplicationKey),
   }));
   const { writes } = collectDecisionRows(decisions);
-  const notices = decisions.flatMap(({ decision }) => decision.notices);
-  if (notices.length > 0) writes.set("insertOutboxEntry", notices);
   return buildWriteQuery({ name: "unchanged", sql: LOCK_UNCHANGED_HOMES_SQL, rows }, writes);
 }
 
@@ -110,10 +111,10 @@ function createNextSnapshot(
   { snapshot, decision, changes }: SnapshotDecision,
   transactionId: string,
 ): HomeSnapshot {
-  const { home, gateway } = decision.state;
   return {
-    home,
-    gateway,
+    secretHash: snapshot.secretHash,
+    home: changes.home ?? snapshot.home,
+    gateway: changes.gateway ?? snapshot.gateway,
     sensors: snapshot.sensors.map(
       (sensor) => changes.sensors.find(({ id }) => id === sensor.id) ?? sensor,
     ),

@@ -1,5 +1,4 @@
 import type pg from "pg";
-import { ADD_JOBS_SQL } from "../../jobs/job-queue";
 import { BROADCAST_CHANNEL } from "../broadcast-channel";
 import { EVENT_COLUMNS, GATEWAY_COLUMNS, HOME_COLUMNS, SENSOR_COLUMNS } from "./columns";
 import { buildInputSql, buildInsertSql, buildUpdateSql } from "./record-sql";
@@ -35,8 +34,6 @@ const WRITES = {
     from ${buildInputSql({ homeId: "uuid", broadcast: "json" })} where ${IS_WRITABLE}`,
   insertOutboxEntry: `insert into notice_outbox (id, home_ids, notices)
     values (gen_random_uuid(), array(table writable_homes), $1) returning id as "outboxEntryId"`,
-  // Only for locked homes, which are all writable.
-  addJobs: ADD_JOBS_SQL,
 };
 
 export type WriteName = keyof typeof WRITES;

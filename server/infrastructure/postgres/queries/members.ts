@@ -28,6 +28,20 @@ export async function countMembers(database: Database, homeId: string): Promise<
   return memberCount;
 }
 
+export async function isMember(
+  database: Database,
+  homeId: string,
+  userId: string,
+): Promise<boolean> {
+  const membership = await database
+    .selectFrom("memberships")
+    .select("role")
+    .where("homeId", "=", homeId)
+    .where("userId", "=", userId)
+    .executeTakeFirst();
+  return membership !== undefined;
+}
+
 export async function insertMembership(
   transaction: Database,
   membership: Membership,
