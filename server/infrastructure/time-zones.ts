@@ -1,4 +1,4 @@
-import { type LocalDate, type LocalMonth, MINUTE_MS } from "@sillwatch/contract";
+import { type LocalDate, type LocalMonth, MINUTE_MS, SECOND_MS } from "@sillwatch/contract";
 import moment from "moment-timezone";
 import type { LocalDay, LocalTime } from "../domain/history/local-time";
 import { InvalidInputError } from "../domain/RefusalError";
@@ -51,6 +51,7 @@ export function toLocalTime(time: EpochMs, timezone: string): LocalTime {
   if (!zone) throw new Error(`Unknown timezone "${timezone}"`);
   // A zone counts minutes west of UTC.
   const offsetMinutes = -zone.utcOffset(time);
-  const text = toIsoDateTime(time + offsetMinutes * MINUTE_MS);
+  // Whole seconds, so that the pushes of a surge share one cached text.
+  const text = toIsoDateTime(time - (time % SECOND_MS) + offsetMinutes * MINUTE_MS);
   return { date: text.slice(0, 10), time: text.slice(11, 19), offsetMinutes };
 }

@@ -32,21 +32,21 @@ export function planDeliveries(
   channel: Channel,
   { recipientsByHomeId, inactivityRecords }: Audience,
 ): Delivery[] {
-  return notices.flatMap((notice) => {
+  const deliveries: Delivery[] = [];
+  for (const notice of notices) {
     const { event, userIds } = notice;
     const alertRecords = inactivityRecords.filter(
       (record) => record.alertId === event.details.inactivityEventId && record.channel === channel,
     );
-    return (recipientsByHomeId.get(event.homeId) ?? [])
-      .filter(({ userId }) => userIds?.includes(userId) ?? true)
-      .filter(
-        (recipient) =>
-          event.type !== "activityResumed" || wasAlerted(recipient, channel, alertRecords),
-      )
-      .map((recipient) => {
-        return { notice, recipient, channel, status: getInitialStatus(event, recipient, channel) };
-      });
-  });
+    for (const recipient of recipientsByHomeId.get(event.homeId) ?? []) {
+      if (userIds && !userIds.includes(recipient.userId)) continue;
+      if (event.type === "activityResumed" && !wasAlerted(recipient, channel, alertRecords))
+        continue;
+      const status = getInitialStatus(event, recipient, channel);
+      deliveries.push({ notice, recipient, channel, status });
+    }
+  }
+  return deliveries;
 }
 
 /** A member who switched the type off is listed only for an alarm or inactivity. */

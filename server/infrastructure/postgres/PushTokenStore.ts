@@ -29,7 +29,9 @@ export class PushTokenStore {
   async getTokens(userIds: string[]): Promise<PushToken[]> {
     const isPrimed = userIds.every((userId) => this.#primedTokens.has(userId));
     const tokensByUserId = isPrimed ? this.#primedTokens : await this.#reader.submit(userIds);
-    return userIds.flatMap((userId) => tokensByUserId.get(userId) ?? []);
+    const tokens: PushToken[] = [];
+    for (const userId of userIds) tokens.push(...(tokensByUserId.get(userId) ?? []));
+    return tokens;
   }
 
   async deleteToken(token: string): Promise<void> {

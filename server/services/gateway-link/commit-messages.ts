@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import { v7 as createId } from "uuid";
 import { applyMessages, selectInvolvedState } from "../../domain/gateway-link/apply-messages";
 import { resolveMessageTimes } from "../../domain/gateway-link/message-time";
@@ -61,6 +62,7 @@ export async function commitSubmissions(
   }
 
   const { newSnapshots, outboxEntry } = await commitUnchangedHomes(pool, decisions);
+  if (decisions.length === 1 && decisions[0]?.hasSubscribers) await yieldToBroadcasts();
   if (outboxEntry) relayOutboxEntry(outboxEntry);
   for (const { snapshot, decision } of decisions) {
     const newSnapshot = newSnapshots.get(snapshot.secretHash);
@@ -72,6 +74,12 @@ export async function commitSubmissions(
     if (receipt) return newSnapshots.has(secretHash) ? receipt : "conflict";
     return snapshots.has(secretHash) ? UNPAIRED_RECEIPT : "wrongSecret";
   });
+}
+
+/** Waits out the event loop's next poll, in which the commit's NOTIFY usually reaches the sockets. */
+async function yieldToBroadcasts(): Promise<void> {
+  await setImmediate();
+  await setImmediate();
 }
 
 /** Returns one submission for each gateway, with its messages in order. */

@@ -1,9 +1,4 @@
-import {
-  type DeliveryStatus,
-  type Language,
-  type PushPayload,
-  SECOND_MS,
-} from "@sillwatch/contract";
+import { type Language, type PushPayload, SECOND_MS } from "@sillwatch/contract";
 import { LRUCache } from "lru-cache";
 import type { Delivery } from "../../domain/notifications/delivery";
 import type { QueuedNotice } from "../../domain/notifications/notice";
@@ -44,9 +39,9 @@ export class PushDispatcher {
   async sendPushes(deliveries: Delivery[], queuedAt: number): Promise<void> {
     this.context.pushTokens.primeTokens(deliveries.map(({ recipient }) => recipient));
     const getPayload = createPayloadBuilder(this.context.clock.now());
-    const sends = deliveries.filter(isPending).map(async (delivery) => {
-      delivery.status = await this.#sendPush(delivery, getPayload, queuedAt);
-    });
+    const sends = deliveries
+      .filter(isPending)
+      .map((delivery) => this.#sendPush(delivery, getPayload, queuedAt));
     await settleWithin(Promise.all(sends), PUSH_TIMEOUT_MS);
 
     for (const delivery of deliveries.filter(isPending)) {
@@ -65,17 +60,15 @@ export class PushDispatcher {
     return isFinished;
   }
 
-  async #sendPush(
-    { notice, recipient }: Delivery,
-    getPayload: PayloadBuilder,
-    queuedAt: number,
-  ): Promise<DeliveryStatus> {
+  async #sendPush(delivery: Delivery, getPayload: PayloadBuilder, queuedAt: number): Promise<void> {
     const { adapters, log } = this.context;
-    if (!adapters.push) return "unavailable";
-
+    const { notice, recipient } = delivery;
     const acceptedStatus = recipient.pushTokens.length > 0 ? "sent" : "unregistered";
     const pushedUserIds = this.#pushedUserIdsByEventId.memo(notice.event.id);
-    if (pushedUserIds.includes(recipient.userId)) return acceptedStatus;
+    if (!adapters.push || pushedUserIds.includes(recipient.userId)) {
+      delivery.status = adapters.push ? acceptedStatus : "unavailable";
+      return;
+    }
 
     try {
       await adapters.push.send([recipient.userId], getPayload(notice, recipient.language));
@@ -84,14 +77,15 @@ export class PushDispatcher {
       // The error's message is left out, because it can quote a device token.
       const errorType = error instanceof Error ? error.name : typeof error;
       log.warn({ eventId: notice.event.id, errorType }, "The push sender failed");
-      return "failed";
+      delivery.status = "failed";
+      return;
     }
+    delivery.status = acceptedStatus;
     pushedUserIds.push(recipient.userId);
     this.metrics.sendCount.inc({ channel: "push", outcome: "sent" });
     if (notice.event.incidentId !== null) {
       this.metrics.alarmToPushSeconds.observe(Math.max(0, Date.now() - queuedAt) / SECOND_MS);
     }
-    return acceptedStatus;
   }
 }
 

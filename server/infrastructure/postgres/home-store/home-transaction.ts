@@ -27,7 +27,7 @@ export type HomeTransaction<Result> = {
   decide(decisions: Decision[], client: pg.PoolClient): Result | Promise<Result>;
 };
 
-const LOCKED_HOMES_SQL = `select id from ${buildInputSql({ id: "uuid" })}`;
+const LOCKED_HOMES_SQL = `select "homeId", true as is_writable from ${buildInputSql({ homeId: "uuid" })}`;
 
 /**
  * Locks the homes, runs `decide`, and resolves after the commit of its decisions and queries. `pool`
@@ -90,7 +90,7 @@ async function lockHomes(
 }
 
 function buildWriteQueries(homeDecisions: HomeDecision[]): pg.QueryConfig[] {
-  const rows = homeDecisions.map(({ decision }) => ({ id: decision.state.home.id }));
+  const rows = homeDecisions.map(({ decision }) => ({ homeId: decision.state.home.id }));
   const selection = { name: "locked", sql: LOCKED_HOMES_SQL, rows };
   const { deletions, writes } = collectDecisionRows(homeDecisions);
   return [deletions, writes]

@@ -45,17 +45,14 @@ const READ_SNAPSHOTS_SQL = `
 
 /** If a home changes between the statement's start and its lock, PostgreSQL checks `xmin` again. */
 const LOCK_UNCHANGED_HOMES_SQL = `
-  select id
-  from ${buildInputSql({ homeId: "uuid", homeVersion: "xid", gatewayVersion: "xid", secretHash: "text", deduplicationKeys: "text[]" })},
-  lateral (
-    select id from homes where id = "homeId" and xmin = "homeVersion" for no key update skip locked
-  ) as home
-  where (
-    select gateways.xmin = "gatewayVersion"
+  select "homeId", (
+    select (select true from homes where id = "homeId" and xmin = "homeVersion" for no key update skip locked)
+    from gateways
+    where home_id = "homeId" and xmin = "gatewayVersion"
       and "secretHash" = (select secret_hash from gateway_devices where serial = gateways.serial)
       and not exists (${buildStoredKeysSql('"homeId"')})
-    from gateways where home_id = "homeId"
-  )`;
+  ) is true as is_writable
+  from ${buildInputSql({ homeId: "uuid", homeVersion: "xid", gatewayVersion: "xid", secretHash: "text", deduplicationKeys: "text[]" })}`;
 
 /** Maps each valid secret hash to the snapshot of its gateway's home, or to null if it has none. */
 export async function readSnapshots(
@@ -84,11 +81,12 @@ export async function commitUnchangedHomes(
   if (decisions.length === 0) return { newSnapshots: new Map(), outboxEntry: null };
 
   const { rows } = await pool.query(buildCommitQuery(decisions));
-  const { transactionId, writtenHomeIds, outboxEntryId }: WriteResult = rows[0];
+  const { transactionId, skippedHomeIds, outboxEntryId }: WriteResult = rows[0];
 
   const newSnapshots = new Map<string, HomeSnapshot>();
   const notices: Notice[] = [];
-  for (const written of writtenHomeIds.flatMap((homeId) => decisionsByHomeId.get(homeId) ?? [])) {
+  for (const written of decisions) {
+    if (skippedHomeIds.includes(written.snapshot.home.id)) continue;
     newSnapshots.set(written.snapshot.secretHash, createNextSnapshot(written, transactionId));
     notices.push(...written.decision.notices);
   }

@@ -3,7 +3,8 @@ import { BROADCAST_CHANNEL } from "../broadcast-channel";
 import { EVENT_COLUMNS, GATEWAY_COLUMNS, HOME_COLUMNS, SENSOR_COLUMNS } from "./columns";
 import { buildInputSql, buildInsertSql, buildUpdateSql } from "./record-sql";
 
-const IS_WRITABLE = '"homeId" = any(array(table writable_homes))';
+const WRITABLE_HOME_IDS = 'array(select "homeId" from selection where is_writable)';
+const IS_WRITABLE = `"homeId" = any(${WRITABLE_HOME_IDS})`;
 
 /** Each write takes a JSON array of rows as `$1`, and leaves out those of unwritable homes. */
 const WRITES = {
@@ -33,20 +34,20 @@ const WRITES = {
   publishBroadcasts: `select count(pg_notify('${BROADCAST_CHANNEL}', broadcast::text))
     from ${buildInputSql({ homeId: "uuid", broadcast: "json" })} where ${IS_WRITABLE}`,
   insertOutboxEntry: `insert into notice_outbox (id, home_ids, notices)
-    values (gen_random_uuid(), array(table writable_homes), $1) returning id as "outboxEntryId"`,
+    values (gen_random_uuid(), ${WRITABLE_HOME_IDS}, $1) returning id as "outboxEntryId"`,
 };
 
 export type WriteName = keyof typeof WRITES;
 
 export type WriteRows = Map<WriteName, object[]>;
 
-/** `sql` selects the ids of the homes to write, from `rows`, which it takes as JSON in `$1`. */
+/** `sql` takes `rows` as JSON in `$1`, and selects `homeId` and `is_writable` for each. */
 export type HomeSelection = { name: string; sql: string; rows: object[] };
 
 /** The one row that a write statement returns. */
 export type WriteResult = {
   transactionId: string;
-  writtenHomeIds: string[];
+  skippedHomeIds: string[];
   outboxEntryId?: string;
 };
 
@@ -75,8 +76,8 @@ function buildWriteSql(selectionSql: string, names: WriteName[]): string {
     .map((name) => `(table ${name})`);
   const resultColumns = [
     'pg_current_xact_id()::xid as "transactionId"',
-    'to_json(array(table writable_homes)) as "writtenHomeIds"',
+    'to_json(array(select "homeId" from selection where not is_writable)) as "skippedHomeIds"',
   ];
-  return `with ${[`writable_homes as materialized (${selectionSql})`, ...definitions].join(", ")}
+  return `with ${[`selection as materialized (${selectionSql})`, ...definitions].join(", ")}
     select ${[...resultColumns, ...reads].join(", ")}`;
 }
