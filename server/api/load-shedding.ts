@@ -1,8 +1,8 @@
 import underPressure from "@fastify/under-pressure";
 import type { RouteKey } from "@sillwatch/contract";
-import type { FastifyInstance, onRequestHookHandler } from "fastify";
-import type pg from "pg";
+import type { FastifyInstance, onRequestAsyncHookHandler } from "fastify";
 import { RefusalError } from "../domain/RefusalError";
+import type { ServiceContext } from "../services/context";
 
 /** Long enough that a single pause, such as a garbage collection, does not raise the mean delay. */
 const SAMPLE_INTERVAL_MS = 2_000;
@@ -43,16 +43,21 @@ export async function registerLoadSampling(app: FastifyInstance): Promise<void> 
   await app.register(underPressure, { sampleInterval: SAMPLE_INTERVAL_MS });
 }
 
-/** Returns the hooks that refuse the route under overload, before its body is read. */
-export function createSheddingHooks(key: RouteKey, pool: pg.Pool): onRequestHookHandler[] {
+/** Returns the hooks that refuse the route under overload, and make a read wait for alarms. */
+export function createSheddingHooks(
+  key: RouteKey,
+  { pool, priorityGate }: ServiceContext,
+): onRequestAsyncHookHandler[] {
   if (CRITICAL_ROUTES.includes(key)) return [];
-  const thresholds = key.startsWith("GET ") ? READ_THRESHOLDS : WRITE_THRESHOLDS;
-  const shedLoad: onRequestHookHandler = (request, _reply, done) => {
+  const isRead = key.startsWith("GET ");
+  const thresholds = isRead ? READ_THRESHOLDS : WRITE_THRESHOLDS;
+  const shedLoad: onRequestAsyncHookHandler = async (request) => {
     const isEventLoopSaturated =
       request.server.memoryUsage().eventLoopDelay > thresholds.eventLoopDelayMs &&
       request.server.getRecentRequestCount() >= MIN_SHEDDING_REQUEST_COUNT;
     const isOverloaded = isEventLoopSaturated || pool.waitingCount > thresholds.waitingQueryCount;
-    done(isOverloaded ? new RefusalError("overloaded") : undefined);
+    if (isOverloaded) throw new RefusalError("overloaded");
+    if (isRead) await priorityGate.yieldToUrgentWork("appRead");
   };
   return [shedLoad];
 }

@@ -44,7 +44,7 @@ export function registerAppRoutes(
       method,
       url,
       config: { access: route.access },
-      onRequest: createSheddingHooks(route.key, context.pool),
+      onRequest: createSheddingHooks(route.key, context),
       async handler(request: AppRequest, reply) {
         const caller = await identifyCaller(route, request);
         const result = await route.handle(context, caller, parseRequest(route, request), reply);

@@ -19,19 +19,22 @@ export async function startApi(
   settings: Settings,
   cleanups: CleanupStack,
 ): Promise<{ url: string; isDatabaseConnected(): boolean }> {
-  const { clock, log, metrics, relayOutboxEntry } = context;
+  const { clock, log, metrics, relayOutboxEntry, priorityGate } = context;
   const { databaseUrl, host, port, trustProxy, metricsToken, webAppDirectory } = settings;
 
   const gatewayPool = createLookupPool(databaseUrl, GATEWAY_POOL_SIZE);
   cleanups.add(() => gatewayPool.end());
   const poller = new CommandPoller(gatewayPool, clock);
   const snapshotCache = new SnapshotCache();
-  const receiver = new MessageReceiver({
-    pool: gatewayPool,
-    clock,
-    relayOutboxEntry,
-    snapshotCache,
-  });
+  const receiver = new MessageReceiver(
+    {
+      pool: gatewayPool,
+      clock,
+      relayOutboxEntry,
+      snapshotCache,
+    },
+    priorityGate,
+  );
   const gatewayLink = { receiver, poller };
 
   const authenticator = new Authenticator(context, trustProxy);

@@ -10,7 +10,6 @@ import { createRecipientReader } from "../infrastructure/postgres/queries/recipi
 import type { BaseContext } from "../services/context";
 import type { DeliveryContext, MailContext } from "../services/notifications/delivery-context";
 import { registerDeliveryMetrics } from "../services/notifications/delivery-metrics";
-import { MailThrottle } from "../services/notifications/MailThrottle";
 import {
   queueNoticeMails,
   sendAccountMail,
@@ -41,7 +40,6 @@ export function startDelivery(
   const sharedContext = {
     ...context,
     deliveryMetrics,
-    mailThrottle: new MailThrottle(),
     pushDispatcher: new PushDispatcher(context, deliveryMetrics),
     sentDeliveries: new SentDeliveryCache(),
   };

@@ -12,6 +12,7 @@ import { RETENTION_TASK } from "../services/history/retention";
 import { SupervisionTask } from "../services/homes/supervision";
 import { registerServerMetrics } from "../services/metrics";
 import { OUTBOX_RECOVERY_TASK } from "../services/notifications/outbox-recovery";
+import { PriorityGate } from "../services/PriorityGate";
 import { SweepLoop } from "../services/SweepLoop";
 import { WEATHER_REFRESH_TASK } from "../services/weather/refresh";
 import { watchWeatherSource } from "../services/weather/watch-source";
@@ -111,6 +112,7 @@ async function openContext(
     log,
     publicUrl,
     metrics: new Registry(),
+    priorityGate: new PriorityGate(),
     adapters,
     pushTokens,
   };

@@ -6,6 +6,7 @@ import type { Clock } from "../domain/ports/Clock";
 import type { Database } from "../infrastructure/postgres/database";
 import type { HomeStoreContext } from "../infrastructure/postgres/home-store/home-transaction";
 import type { PushTokenStore } from "../infrastructure/postgres/PushTokenStore";
+import type { PriorityGate } from "./PriorityGate";
 
 /** What every use case is given. */
 export type ServiceContext = BaseContext & HomeStoreContext;
@@ -20,6 +21,7 @@ export type BaseContext = {
   clock: Clock;
   log: Logger;
   metrics: Registry;
+  priorityGate: PriorityGate;
   adapters: Adapters;
   pushTokens: PushTokenStore;
   publicUrl: string;

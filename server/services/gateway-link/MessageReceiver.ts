@@ -11,6 +11,7 @@ import {
   updateLastSeenTimes,
 } from "../../infrastructure/postgres/queries/heartbeats";
 import type { GatewayCredentials } from "../../infrastructure/secrets";
+import type { PriorityGate } from "../PriorityGate";
 import {
   commitSubmissions,
   type GatewayLinkContext,
@@ -31,14 +32,22 @@ export class MessageReceiver {
   /** The fast path: nearly every message is a heartbeat that changes only times. */
   readonly #heartbeatBatcher: Batcher<HeartbeatRow, Receipt | null>;
 
-  constructor(private readonly context: GatewayLinkContext) {
+  constructor(
+    private readonly context: GatewayLinkContext,
+    priorityGate: PriorityGate,
+  ) {
     const options = {
       ...BATCH_LIMITS,
       processBatch: (submissions: Submission[]) => commitSubmissions(context, submissions),
       getItemKey: ({ serial }: Submission) => serial,
       getItemSize: ({ messages }: Submission) => Math.max(messages.length, 1),
     };
-    this.#detectionBatcher = new Batcher({ ...options, canOverlap: true });
+    this.#detectionBatcher = new Batcher({
+      ...options,
+      processBatch: (submissions) =>
+        priorityGate.runUrgentWork(() => commitSubmissions(context, submissions)),
+      canOverlap: true,
+    });
     this.#routineBatcher = new Batcher(options);
     this.#heartbeatBatcher = new Batcher({
       ...BATCH_LIMITS,

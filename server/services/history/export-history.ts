@@ -11,12 +11,12 @@ import type { ServiceContext } from "../context";
 import { toHistoryRow } from "./csv-rows";
 import { type HistoryQuery, readEventPage } from "./event-pages";
 
-/** A chunk holds the event loop for a few milliseconds; each query in between lets alarms run. */
+/** A chunk holds the event loop for a few milliseconds, which is all that an alarm waits. */
 const CHUNK_ROW_COUNT = 250;
 
 /** Exports up to `LIMITS.csvRows` matching events, newest first. */
 export async function exportHistory(
-  { database, clock }: ServiceContext,
+  { database, clock, priorityGate }: ServiceContext,
   { homeId, language }: HomeCaller,
   query: HistoryQuery,
 ): Promise<CsvFile> {
@@ -26,6 +26,7 @@ export async function exportHistory(
   let remainingRowCount: number = LIMITS.csvRows;
   let { cursor } = query;
   do {
+    await priorityGate.yieldToUrgentWork("appRead");
     const limit = Math.min(CHUNK_ROW_COUNT, remainingRowCount);
     const page = await readEventPage(database, home, { ...query, cursor, limit }, language);
     content += encodeCsvRows(page.events.map((event) => toHistoryRow(event, home.timezone, texts)));

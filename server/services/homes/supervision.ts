@@ -31,7 +31,11 @@ export class SupervisionTask implements SweepTask {
   /** In `performance.now()` time, because gateways reconnect in real time. */
   #recoveryEndsAt = 0;
 
-  async runBatch(context: ServiceContext, { isScheduled }: SweepRun): Promise<boolean> {
+  runBatch(context: ServiceContext, run: SweepRun): Promise<boolean> {
+    return context.priorityGate.runUrgentWork(() => this.#superviseDueHomes(context, run));
+  }
+
+  async #superviseDueHomes(context: ServiceContext, { isScheduled }: SweepRun): Promise<boolean> {
     const { lastSweepAt: now, downtimes } = await this.#registerSweep(context);
     const heartbeatCutoff = getHeartbeatCutoff(downtimes, now);
     // After our own downtime, a sensor's latest reports are still in its gateway's backlog.

@@ -2,14 +2,12 @@ import type { Mailer } from "../../infrastructure/mail/Mailer";
 import type { RecipientReader } from "../../infrastructure/postgres/queries/recipients";
 import type { BaseContext } from "../context";
 import type { DeliveryMetrics } from "./delivery-metrics";
-import type { MailThrottle } from "./MailThrottle";
 import type { PushDispatcher } from "./PushDispatcher";
 import type { SentDeliveryCache } from "./SentDeliveryCache";
 
 /** `pool` and `database` are connections that no app call uses. */
 export type DeliveryContext = BaseContext & {
   recipientReader: RecipientReader;
-  mailThrottle: MailThrottle;
   pushDispatcher: PushDispatcher;
   sentDeliveries: SentDeliveryCache;
   deliveryMetrics: DeliveryMetrics;

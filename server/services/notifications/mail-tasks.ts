@@ -31,7 +31,7 @@ export async function queueNoticeMails(
   context: MailContext,
   { notices }: NoticeJobPayload,
 ): Promise<void> {
-  await context.mailThrottle.yieldToPushes();
+  await context.priorityGate.yieldToUrgentWork("mail");
   const deliveries = await resolveDeliveries(context, notices, "mail");
   const writes = deliveries.filter(isRecorded).map((delivery) => ({
     ...toDeliveryRecord(delivery),
@@ -46,7 +46,7 @@ export async function sendNoticeMail(
   payload: NoticeJobPayload,
   attempt: JobAttempt,
 ): Promise<void> {
-  await context.mailThrottle.yieldToPushes();
+  await context.priorityGate.yieldToUrgentWork("mail");
   const [delivery] = await resolveDeliveries(context, payload.notices, "mail");
   if (!delivery) return;
   const { notice, recipient, status } = delivery;

@@ -17,9 +17,10 @@ export async function pushNotices(
   { notices }: NoticeJobPayload,
   attempt: JobAttempt,
 ): Promise<void> {
-  const { pushDispatcher, database, log } = context;
-  if (context.adapters.push) context.mailThrottle.recordPushJob(notices.length);
-  const deliveries = await resolveDeliveries(context, notices, "push");
+  const { pushDispatcher, priorityGate, database, log } = context;
+  const deliveries = await priorityGate.runUrgentWork(() =>
+    resolveDeliveries(context, notices, "push"),
+  );
   const sending = pushDispatcher.sendPushes(deliveries, attempt.queuedAt);
   const isFinished = await pushDispatcher.waitForSends(sending);
   await recordResults(context, deliveries);
