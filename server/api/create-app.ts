@@ -1,12 +1,12 @@
 import cors from "@fastify/cors";
 import helmet from "@fastify/helmet";
 import { LIMITS, NEXT_CURSOR_HEADER } from "@sillwatch/contract";
-import Fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from "fastify";
+import Fastify, { type FastifyInstance } from "fastify";
 import { RefusalError } from "../domain/RefusalError";
 import type { ServiceContext } from "../services/context";
 import type { Authenticator } from "./Authenticator";
 import { registerConnectionDraining } from "./connection-draining";
-import { sendRefusal } from "./error-handler";
+import { createErrorHandler } from "./error-handler";
 import { type GatewayLink, registerGatewayLink } from "./gateway-link";
 import { registerLoadSampling } from "./load-shedding";
 import { type Monitoring, registerMonitoringRoutes } from "./monitoring-routes";
@@ -37,12 +37,9 @@ const CLIENT_TIMEOUTS = {
 
 export function createApp(options: AppOptions): FastifyInstance {
   const { context, authenticator, gatewayLink, monitoring, webAppDirectory } = options;
+  const sendRefusal = createErrorHandler(context.log);
+  // Fastify has no logger: it would time every request, and log the codes in mailed links.
   const app = Fastify({
-    loggerInstance: context.log as FastifyBaseLogger,
-    // Mailed links carry codes in their query strings.
-    logController: new LogController({ disableRequestLogging: true }),
-    // Requests are not logged, so none needs a logger of its own.
-    childLoggerFactory: (logger) => logger,
     bodyLimit: LIMITS.bodyBytes,
     frameworkErrors: sendRefusal,
     // A request that reaches an open connection during shutdown is still served.
@@ -84,6 +81,6 @@ export function createApp(options: AppOptions): FastifyInstance {
     registerMonitoringRoutes(scope, monitoring);
     registerAppRoutes(scope, context, authenticator);
   });
-  app.register(serveWebApp, { directory: webAppDirectory });
+  app.register(serveWebApp, { directory: webAppDirectory, log: context.log });
   return app;
 }

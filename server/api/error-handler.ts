@@ -1,5 +1,6 @@
 import { getValidationMessage, LIMITS, type Refusal } from "@sillwatch/contract";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { Logger } from "pino";
 import {
   InvalidInputError,
   InvalidMessageError,
@@ -24,7 +25,14 @@ const RETRY_AFTER_SECONDS: Partial<Record<RefusalCode, number>> = {
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
 /** Answers every error as a Refusal in the caller's language. */
-export function sendRefusal(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+export function createErrorHandler(
+  log: Logger,
+): (error: Error, request: FastifyRequest, reply: FastifyReply) => void {
+  return (error, _request, reply) => sendRefusal(error, reply, log);
+}
+
+function sendRefusal(error: Error, reply: FastifyReply, log: Logger): void {
+  const { request } = reply;
   const language = getRequestLanguage(request.headers);
   if (error instanceof InvalidMessageError) {
     reply.status(400).send({ code: "invalidMessage", message: error.message } satisfies Refusal);
@@ -42,9 +50,9 @@ export function sendRefusal(error: Error, request: FastifyRequest, reply: Fastif
   const field = error instanceof RefusalError ? error.field : undefined;
   if (code === "internalError") {
     // The route's pattern, because the request's own URL can hold a mailed code.
-    request.log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`);
+    log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`);
   } else if (code === "databaseUnavailable" && !(error instanceof RefusalError)) {
-    request.log.warn({ err: error }, "Request refused because the database is unavailable");
+    log.warn({ err: error }, "Request refused because the database is unavailable");
   }
 
   const status = REFUSAL_STATUSES[code];

@@ -34,7 +34,11 @@ export function registerGatewayLink(
   app.get<{ Querystring: { wait?: unknown } }>("/gateway/commands", options, (request, reply) => {
     const credentials = readCredentials(request);
     const poll = new HeldPoll(parseWaitSeconds(request.query.wait) * SECOND_MS);
-    reply.raw.once("close", () => poll.end());
+    reply.raw.once("close", () => {
+      // A proxy's restart closes every poll at once, and responding to each would hold up alarms.
+      reply.hijack();
+      poll.end();
+    });
     return poller.pollCommands(credentials, poll);
   });
 }

@@ -4,6 +4,7 @@ import helmet from "@fastify/helmet";
 import fastifyStatic from "@fastify/static";
 import { WEB_APP_PATH } from "@sillwatch/contract";
 import type { FastifyInstance } from "fastify";
+import type { Logger } from "pino";
 
 const INDEX_FILE = "index.html";
 
@@ -25,10 +26,10 @@ const CONTENT_SECURITY_POLICY = {
 /** Serves the exported web app. A path without a file extension is one of its screens. */
 export async function serveWebApp(
   app: FastifyInstance,
-  { directory }: { directory: string },
+  { directory, log }: { directory: string; log: Logger },
 ): Promise<void> {
   if (!existsSync(join(directory, INDEX_FILE))) {
-    app.log.warn("The web app is not built, so mailed links will not open. Run `npm run build`");
+    log.warn("The web app is not built, so mailed links will not open. Run `npm run build`");
   }
   await app.register(helmet, {
     contentSecurityPolicy: { useDefaults: false, directives: CONTENT_SECURITY_POLICY },

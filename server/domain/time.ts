@@ -4,14 +4,14 @@ import type { IsoDateTime } from "@sillwatch/contract";
 export type EpochMs = number;
 
 /** `toISOString` is slow, and the messages of one alarm hold each timestamp several times. */
-const isoDateTimeCache = new Map<EpochMs, IsoDateTime>();
+let isoDateTimeCache = new Map<EpochMs, IsoDateTime>();
 const MAX_CACHED_TIME_COUNT = 64;
 
 export function toIsoDateTime(time: EpochMs): IsoDateTime;
 export function toIsoDateTime(time: EpochMs | null): IsoDateTime | null;
 export function toIsoDateTime(time: EpochMs | null): IsoDateTime | null {
   if (time === null) return null;
-  if (isoDateTimeCache.size >= MAX_CACHED_TIME_COUNT) isoDateTimeCache.clear();
+  if (isoDateTimeCache.size >= MAX_CACHED_TIME_COUNT) isoDateTimeCache = new Map();
   const text = isoDateTimeCache.get(time) ?? new Date(time).toISOString();
   isoDateTimeCache.set(time, text);
   return text;

@@ -29,7 +29,7 @@ const OVERLAP_RATIO = 0.9;
 /** Group commit without a timer: runs at once when idle, and batches what arrives meanwhile. */
 export class Batcher<Item, Result> {
   readonly #queue: Entry<Item, Result>[] = [];
-  readonly #runningKeys = new Set<string | undefined>();
+  #runningKeySets: Set<string | undefined>[] = [];
   #runningCount = 0;
   #lastBatchLength = 0;
 
@@ -52,9 +52,10 @@ export class Batcher<Item, Result> {
       const entries = this.#takeBatch();
       if (entries.length === 0) break;
       this.#lastBatchLength = entries.length;
-      for (const { key } of entries) if (key !== undefined) this.#runningKeys.add(key);
+      const keys = new Set(entries.map(({ key }) => key));
+      this.#runningKeySets.push(keys);
       await this.#runBatch(entries);
-      for (const { key } of entries) this.#runningKeys.delete(key);
+      this.#runningKeySets = this.#runningKeySets.filter((other) => other !== keys);
     }
     this.#runningCount -= 1;
   }
@@ -73,7 +74,7 @@ export class Batcher<Item, Result> {
     let batchSize = 0;
     for (const entry of this.#queue) {
       if (batchSize >= maxBatchSize) break;
-      if (this.#runningKeys.has(entry.key)) {
+      if (entry.key !== undefined && this.#runningKeySets.some((keys) => keys.has(entry.key))) {
         skipped.push(entry);
       } else {
         batch.push(entry);

@@ -31,6 +31,6 @@ export function createGatewaySecret(serial: string): string {
 
 /** The result is unverified until `secretHash` is compared with the stored hash for `serial`. */
 export function parseGatewaySecret(secret: string): GatewayCredentials | null {
-  const serial = parseSerial(secret.split(".", 1)[0]);
+  const serial = parseSerial(secret.slice(0, secret.indexOf(".")));
   return serial === null ? null : { serial, secretHash: hashSecret(secret) };
 }

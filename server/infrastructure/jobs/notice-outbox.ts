@@ -1,12 +1,16 @@
 import { sql } from "kysely";
 import type pg from "pg";
-import type { Notice } from "../../domain/notifications/notice";
+import { type Notice, toNoticeEvent } from "../../domain/notifications/notice";
 import type { Database } from "../postgres/database";
+import { selectEvents } from "../postgres/queries/events";
 import { ADD_JOBS_SQL } from "./job-queue";
 import type { JobSpec } from "./job-spec";
 
 /** The notices of one transaction, which also stores them in `notice_outbox`. */
 export type OutboxEntry = { id: string; notices: Notice[] };
+
+/** `id` is that of the notice's event. */
+export type StoredNotice = Pick<Notice, "channels"> & { id: string };
 
 /** In PostgreSQL's time, like the job queue's locks. A live process needs about a second at most. */
 const ABANDONED_AFTER = "3 seconds";
@@ -24,19 +28,29 @@ export async function replaceEntries(
   });
 }
 
-/** Deletes up to `limit` entries that their process did not finish, and returns their notices. */
-export async function takeAbandonedEntries(
-  transaction: Database,
-  limit: number,
-): Promise<Notice[][]> {
-  const { rows } = await sql<{ homeIds: string[]; notices: Notice[] }>`
-    delete from notice_outbox where id = any(array(
+/** Deletes the oldest entry that its process did not finish. Returns its notices, or null if none. */
+export async function takeAbandonedEntry(transaction: Database): Promise<Notice[] | null> {
+  const { rows } = await sql<{ homeIds: string[]; notices: StoredNotice[] }>`
+    delete from notice_outbox where id = (
       select id from notice_outbox where created_at < now() - ${ABANDONED_AFTER}::interval
-      order by created_at limit ${limit} for update skip locked
-    ))
-    returning home_ids, notices::json`.execute(transaction);
-  // `notices` also holds those of the homes that the commit left out after a conflict.
-  return rows.map(({ homeIds, notices }) =>
-    notices.filter(({ event }) => homeIds.includes(event.homeId)),
-  );
+      order by created_at limit 1 for update skip locked
+    )
+    returning home_ids, notices`.execute(transaction);
+  const [entry] = rows;
+  if (!entry) return null;
+
+  const eventRows = await selectEvents(transaction)
+    .select([
+      sql<string | null>`(select name from homes where id = home_id)`.as("homeName"),
+      sql<string>`(select timezone from homes where id = home_id)`.as("timezone"),
+    ])
+    .where("id", "=", sql<string>`any(${entry.notices.map(({ id }) => id)})`)
+    .execute();
+  return entry.notices.flatMap(({ id, channels }) => {
+    const event = eventRows.find((row) => row.id === id);
+    // `notices` also holds those of homes that were skipped after a conflict, or deleted since.
+    if (!event?.homeName || !entry.homeIds.includes(event.homeId)) return [];
+    const { homeName, timezone } = event;
+    return { event: toNoticeEvent(event), homeName, timezone, channels };
+  });
 }

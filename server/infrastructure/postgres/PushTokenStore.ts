@@ -7,7 +7,8 @@ type TokensByUserId = Map<string, PushToken[]>;
 
 /** The push sender's access to device tokens. It asks once for each send. */
 export class PushTokenStore {
-  readonly #primedTokens: TokensByUserId = new Map();
+  /** Replaced instead of cleared: V8 keeps a cleared Map's entries until a full collection. */
+  #primedTokens: TokensByUserId = new Map();
   readonly #reader = new Batcher<string[], TokensByUserId>({
     processBatch: async (userIdLists) => {
       const tokensByUserId = await this.#readTokens(userIdLists.flat());
@@ -23,7 +24,9 @@ export class PushTokenStore {
   /** Answers from `recipients`, which were just read, until this turn of the event loop ends. */
   primeTokens(recipients: Recipient[]): void {
     for (const { userId, pushTokens } of recipients) this.#primedTokens.set(userId, pushTokens);
-    setImmediate(() => this.#primedTokens.clear());
+    setImmediate(() => {
+      this.#primedTokens = new Map();
+    });
   }
 
   async getTokens(userIds: string[]): Promise<PushToken[]> {
@@ -36,7 +39,7 @@ export class PushTokenStore {
 
   async deleteToken(token: string): Promise<void> {
     await this.pool.query("delete from push_tokens where token = $1", [token]);
-    this.#primedTokens.clear();
+    this.#primedTokens = new Map();
   }
 
   async #readTokens(userIds: string[]): Promise<TokensByUserId> {

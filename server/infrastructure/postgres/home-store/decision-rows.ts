@@ -4,6 +4,7 @@ import {
   listPollBroadcasts,
   listSocketBroadcasts,
 } from "../../../domain/views/decision-broadcasts";
+import type { StoredNotice } from "../../jobs/notice-outbox";
 import { createPatch } from "./record-sql";
 import type { WriteName, WriteRows } from "./write-statements";
 
@@ -20,7 +21,9 @@ export function collectDecisionRows(homeDecisions: HomeDecision[]): DecisionRows
     addStateRows(rows, decision, changes);
     for (const event of decision.newEvents) addRow(rows.writes, "insertEvents", event);
     for (const event of decision.escalatedEvents) addRow(rows.writes, "escalateEvents", event);
-    for (const notice of decision.notices) addRow(rows.writes, "insertOutboxEntry", notice);
+    for (const { event, channels } of decision.notices) {
+      addRow(rows.writes, "insertOutboxEntry", { id: event.id, channels } satisfies StoredNotice);
+    }
 
     const homeId = decision.state.home.id;
     const broadcasts = [
