@@ -15,15 +15,22 @@ async function countOwnerMails({ server, owner }, subjectPattern) {
 }
 
 describe("a gateway without heartbeats", () => {
-  it("goes offline after exactly five minutes", async () => {
-    const fixture = await setUpHome();
-    fixture.gateway.isLinkUp = false;
+  // The sweep's index groups the times of heartbeats into periods of three minutes.
+  it.each([0, 61_000, 179_999])(
+    "goes offline exactly five minutes after one at %i ms",
+    async (offsetMs) => {
+      const fixture = await setUpHome();
+      fixture.server.clock.advance(offsetMs);
+      await fixture.rawGateway.postEvents({ type: "heartbeat" });
+      await fixture.server.sweep();
+      fixture.gateway.isLinkUp = false;
 
-    await fixture.server.advanceTime(5 * MINUTE_MS - SECOND_MS);
-    expect(await getGateway(fixture)).toMatchObject({ status: "online" });
-    await fixture.server.advanceTime(SECOND_MS);
-    expect(await getGateway(fixture)).toMatchObject({ status: "offline" });
-  });
+      await fixture.server.advanceTime(5 * MINUTE_MS - SECOND_MS);
+      expect(await getGateway(fixture)).toMatchObject({ status: "online" });
+      await fixture.server.advanceTime(SECOND_MS);
+      expect(await getGateway(fixture)).toMatchObject({ status: "offline" });
+    },
+  );
 
   it("pushes once when it goes offline and once when it returns", async () => {
     const fixture = await setUpHome();

@@ -1,20 +1,12 @@
 import { GATEWAY_OFFLINE_AFTER_MS, MINUTE_MS } from "@sillwatch/contract";
 import { describe, expect, it } from "vitest";
-import { createPool } from "../../server/infrastructure/postgres/pool";
-import { createHome, setUpHome, waitUntil } from "../harness";
+import { connectSocket, createHome, setUpHome, waitUntil } from "../harness";
+import { runWithLock } from "../harness/home-lock";
 import { RawGateway } from "../harness/RawGateway";
 
 async function setUpTwoHomes() {
   const locked = await setUpHome();
   return { server: locked.server, locked, other: await createHome(locked.server) };
-}
-
-/** Runs `action` while another transaction holds the home's lock, as a frozen process would. */
-async function runWithLock({ server, homeId }, action) {
-  const pool = createPool(server.database.url, { max: 1 });
-  await pool.query("begin");
-  await pool.query("select from homes where id = $1 for no key update", [homeId]);
-  return action().finally(() => pool.end());
 }
 
 function postOpening({ rawGateway, sensor }) {
@@ -60,6 +52,22 @@ describe("while one home is locked", () => {
     const response = await runWithLock(fixture, () => postOpening({ rawGateway, sensor }));
 
     expect(response.status).toBe(401);
+  });
+
+  it("a socket's join is acknowledged after the release, and then gets its events", async () => {
+    const { server, locked, other } = await setUpTwoHomes();
+    const socket = await connectSocket(server, locked.owner);
+
+    const { joining } = await runWithLock(locked, async () => {
+      const joining = socket.joinHome(locked.homeId);
+      await connectSocket(server, other.owner, other.homeId);
+      expect(await Promise.race([joining, "pending"])).toBe("pending");
+      return { joining };
+    });
+    await joining;
+    await postOpening(locked);
+
+    expect(await socket.waitForMessage("event:new")).toMatchObject({ type: "open" });
   });
 
   it("the sweep applies another home's deadline", async () => {

@@ -35,6 +35,28 @@ test("a detection on one process reaches a socket on the other, and is pushed on
   expect(getPushes(homeId, "impact")).toHaveLength(1);
 });
 
+test("a socket keeps its events when the home's last socket on the other process leaves", async () => {
+  const { homeId, owner, sensor } = await createHome(cluster.first);
+  const socket = await connectToSecondProcess(owner, homeId);
+  (await connectSocket(cluster.first, owner, homeId)).client.close();
+  const query = "select from homes where id = $1 and cardinality(subscriber_pids) = 1";
+  await waitUntil(async () => (await cluster.first.database.query(query, [homeId])).length);
+
+  await sensor.open();
+
+  expect(await socket.waitForMessage("event:new")).toMatchObject({ type: "open" });
+});
+
+test("a socket that joins on one process gets the rest of a burst on the other", async () => {
+  const { homeId, owner, sensor } = await createHome(cluster.first);
+  await sensor.open();
+  const socket = await connectToSecondProcess(owner, homeId);
+
+  await sensor.close();
+
+  expect(await socket.waitForMessage("event:new")).toMatchObject({ type: "close" });
+});
+
 test("arming on one process wakes a poll held by the other", async () => {
   const { homeId, owner, rawGateway } = await createHome(cluster.first);
   const heldPoll = rawGateway.pollCommands(LIMITS.commandWaitSeconds);

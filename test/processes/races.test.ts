@@ -100,6 +100,21 @@ test(
   },
 );
 
+test("a burst split between the processes is one incident", RACE_OPTIONS, async () => {
+  const { home, gateway, rawGateway, sensor } = await createHome(cluster.first);
+  await home.arm();
+  const gateways = [rawGateway, new RawGateway(cluster.second.url, gateway.credentials, Date)];
+
+  await Promise.all(
+    Array.from({ length: 30 }, (_, id) =>
+      gateways[id % 2].postEvents({ id, type: "impact", sensor: sensor.serial }),
+    ),
+  );
+
+  const incidentIds = (await home.getEvents("impact")).map(({ incidentId }) => incidentId);
+  expect(incidentIds).toEqual(Array(30).fill(incidentIds[0] ?? "an incident id"));
+});
+
 test("a detection sent to both processes is stored once", RACE_OPTIONS, async () => {
   const { home, gateway, rawGateway, sensor } = await createHome(cluster.first);
   const gateways = [rawGateway, new RawGateway(cluster.second.url, gateway.credentials, Date)];

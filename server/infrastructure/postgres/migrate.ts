@@ -24,15 +24,15 @@ const MIGRATIONS: Record<string, Migration> = {
   "008-notice-outbox": createMigration(NOTICE_OUTBOX_MIGRATION),
 };
 
-/** Migrates our schema and the job queue's. Concurrent processes take turns. */
-export async function migrateDatabase(databaseUrl: string): Promise<void> {
+/** Migrates the job queue's schema, and ours up to `lastMigration` if given. Concurrent processes take turns. */
+export async function migrateDatabase(databaseUrl: string, lastMigration?: string): Promise<void> {
   // This pool has no timeouts: a migration, or the wait for another process's, can be long.
   const pool = createPool(databaseUrl, { max: 2 });
   try {
     const lockClient = await pool.connect();
     try {
       await lockClient.query("select pg_advisory_lock(hashtext('sillwatch.migrate'))");
-      await applyMigrations(pool);
+      await applyMigrations(pool, lastMigration);
     } finally {
       lockClient.release();
     }
@@ -41,14 +41,17 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
   }
 }
 
-async function applyMigrations(pool: pg.Pool): Promise<void> {
+async function applyMigrations(pool: pg.Pool, lastMigration: string | undefined): Promise<void> {
   await runMigrations({
     pgPool: pool,
     schema: "graphile_worker",
     logger: new WorkerLogger(() => () => {}),
   });
   const provider = { getMigrations: async () => MIGRATIONS };
-  const { error } = await new Migrator({ db: createDatabase(pool), provider }).migrateToLatest();
+  const migrator = new Migrator({ db: createDatabase(pool), provider });
+  const { error } = await (lastMigration
+    ? migrator.migrateTo(lastMigration)
+    : migrator.migrateToLatest());
   if (error) throw error;
 }
 
