@@ -101,9 +101,9 @@ export class RealtimeServer implements BroadcastSubscriber {
         if (!allowedHomeIds.includes(homeId)) revokeHomeAccess(socket, homeId);
       }
       // Not awaited, so that a locked home holds up no other home's broadcasts.
-      void this.#updateSubscriptions(toHomeIds(socket.rooms)).then(() =>
-        socket.emit("cache:invalidate", {}),
-      );
+      void this.#updateSubscriptions(toHomeIds(socket.rooms)).then((isSubscribed) => {
+        if (isSubscribed) socket.emit("cache:invalidate", {});
+      });
     }
   }
 
@@ -130,12 +130,12 @@ export class RealtimeServer implements BroadcastSubscriber {
     if (!homeIds.every((id) => allowedHomeIds.has(id))) return false;
 
     socket.join(homeIds.map(getHomeRoom));
-    await this.#updateSubscriptions([...new Set(homeIds)]);
-    return true;
+    return this.#updateSubscriptions([...new Set(homeIds)]);
   }
 
-  async #updateSubscriptions(homeIds: string[]): Promise<void> {
-    await Promise.all(homeIds.map((homeId) => this.listener.updateSubscription(homeId)));
+  async #updateSubscriptions(homeIds: string[]): Promise<boolean> {
+    const updates = homeIds.map((homeId) => this.listener.updateSubscription(homeId));
+    return (await Promise.all(updates)).every(Boolean);
   }
 
   #listSockets(room: string): AppSocket[] {

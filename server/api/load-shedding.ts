@@ -57,7 +57,7 @@ export function createSheddingHooks(
       request.server.getRecentRequestCount() >= MIN_SHEDDING_REQUEST_COUNT;
     const isOverloaded = isEventLoopSaturated || pool.waitingCount > thresholds.waitingQueryCount;
     if (isOverloaded) throw new RefusalError("overloaded");
-    if (isRead) await priorityGate.yieldToUrgentWork("appRead");
+    if (isRead) await priorityGate.yieldToUrgentWork();
   };
   return [shedLoad];
 }

@@ -5,7 +5,11 @@ import type { Clock } from "../domain/ports/Clock";
 import { createLogger } from "../infrastructure/logger";
 import { createDatabase } from "../infrastructure/postgres/database";
 import { PushTokenStore } from "../infrastructure/postgres/PushTokenStore";
-import { createLookupPool, createRequestPool } from "../infrastructure/postgres/pool";
+import {
+  createLookupPool,
+  createRequestPool,
+  DELIVERY_OPTIONS,
+} from "../infrastructure/postgres/pool";
 import { ACCOUNT_EXPIRY_TASK } from "../services/accounts/expiry";
 import type { BaseContext, ServiceContext } from "../services/context";
 import { RETENTION_TASK } from "../services/history/retention";
@@ -88,7 +92,7 @@ async function openContext(
   cleanups.add(() => pool.end());
   const database = createDatabase(pool);
 
-  const pushPool = createLookupPool(databaseUrl, PUSH_POOL_SIZE);
+  const pushPool = createLookupPool(databaseUrl, PUSH_POOL_SIZE, DELIVERY_OPTIONS);
   cleanups.add(() => pushPool.end());
   const pushTokens = new PushTokenStore(pushPool);
   const host: AdapterHost = {

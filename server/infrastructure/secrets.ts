@@ -1,4 +1,5 @@
 import { hash, randomBytes, randomInt } from "node:crypto";
+import { CODE_LENGTHS } from "@sillwatch/contract";
 import { parseSerial } from "../domain/gateway-link/parse-message";
 
 export const DIGITS = "0123456789";
@@ -31,6 +32,6 @@ export function createGatewaySecret(serial: string): string {
 
 /** The result is unverified until `secretHash` is compared with the stored hash for `serial`. */
 export function parseGatewaySecret(secret: string): GatewayCredentials | null {
-  const serial = parseSerial(secret.slice(0, secret.indexOf(".")));
+  const serial = parseSerial(secret.slice(0, CODE_LENGTHS.serial));
   return serial === null ? null : { serial, secretHash: hashSecret(secret) };
 }

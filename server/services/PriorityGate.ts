@@ -1,7 +1,11 @@
+import { performance } from "node:perf_hooks";
 import { setTimeout as delay } from "node:timers/promises";
 
-/** How long each step of a kind of work waits at most, so that it slows down but never stops. */
-export const MAX_WAIT_MS = { appRead: 25, weather: 50, mail: 1_000 };
+/** Long enough for one alarm to be committed and pushed. */
+const MAX_WAIT_MS = 25;
+
+/** The event loop utilization from which other work would slow the alarms down. */
+const BUSY_UTILIZATION = 0.7;
 
 const CHECK_INTERVAL_MS = 5;
 
@@ -22,9 +26,14 @@ export class PriorityGate {
     }
   }
 
-  async yieldToUrgentWork(kind: keyof typeof MAX_WAIT_MS): Promise<void> {
-    const deadline = performance.now() + MAX_WAIT_MS[kind];
-    while (this.#urgentWorkCount > 0 && performance.now() < deadline)
+  /** Waits while urgent work runs: up to MAX_WAIT_MS, or `maxBusyWaitMs` while the thread is busy. */
+  async yieldToUrgentWork(maxBusyWaitMs: number = MAX_WAIT_MS): Promise<void> {
+    const startedAt = performance.now();
+    const initialUsage = performance.eventLoopUtilization();
+    while (this.#urgentWorkCount > 0) {
       await delay(CHECK_INTERVAL_MS);
+      const isBusy = performance.eventLoopUtilization(initialUsage).utilization >= BUSY_UTILIZATION;
+      if (performance.now() - startedAt >= (isBusy ? maxBusyWaitMs : MAX_WAIT_MS)) return;
+    }
   }
 }

@@ -15,8 +15,13 @@ export function createIsolatedWriter({ database, clock }) {
 }
 
 export function createImpact({ server, gateway, sensor }, options = {}) {
-  const { secret = gateway.credentials.secret, id = randomUUID() } = options;
+  const {
+    secret = gateway.credentials.secret,
+    id = randomUUID(),
+    arrivalIndex = 0,
+    level,
+  } = options;
   const credentials = parseGatewaySecret(secret);
-  const message = { id, serial: credentials.serial, type: "impact", sensor: sensor.serial };
-  return { ...credentials, messages: [parseMessage(message, server.clock.now())] };
+  const message = { id, level, serial: credentials.serial, type: "impact", sensor: sensor.serial };
+  return { ...credentials, arrivalIndex, messages: [parseMessage(message, server.clock.now())] };
 }

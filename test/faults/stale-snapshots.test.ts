@@ -95,3 +95,13 @@ test("a detection that meets a stale snapshot is judged by the current state", a
 
   expect(await home.getEvents("open")).toMatchObject([{ alarm: false }]);
 });
+
+test("a retried request is applied before one that arrived after it", async () => {
+  const fixture = await setUpCachedHome();
+  const retried = createImpact(fixture, { arrivalIndex: 1, level: 1 });
+  const later = createImpact(fixture, { arrivalIndex: 2, level: 2 });
+
+  await fixture.writer.commitBatch(later, retried);
+
+  expect(await fixture.home.getSensor(fixture.sensor.id)).toMatchObject({ lastLevel: 2 });
+});

@@ -10,7 +10,7 @@ import type {
 } from "@sillwatch/contract";
 import type { EpochMs } from "../time";
 
-/** Everything that the rules know about one home. It is read and written under the home's lock. */
+/** Everything that the rules know about one home. */
 export type HomeState = {
   home: HomeRecord;
   gateway: GatewayRecord | null;

@@ -2,7 +2,7 @@ import { setMaxListeners } from "node:events";
 import pTimeout from "p-timeout";
 import type pg from "pg";
 import type { Logger } from "pino";
-import { createPool, KEY_LOOKUP_OPTIONS } from "../postgres/pool";
+import { createPool, DELIVERY_OPTIONS } from "../postgres/pool";
 import { type RunningWorkerPool, startWorkerPool, type WorkerPoolSpec } from "./worker-pool";
 
 export type WorkerGroupOptions = {
@@ -16,8 +16,7 @@ const POOL_CONFIG: pg.PoolConfig = {
   // Each worker pool keeps one of these connections for LISTEN.
   max: 4,
   query_timeout: 5_000,
-  // Losing the last of these commits in a database crash only repeats a send.
-  options: `-c synchronous_commit=off ${KEY_LOOKUP_OPTIONS}`,
+  options: DELIVERY_OPTIONS,
 };
 
 const CLOSE_STEP_TIMEOUT_MS = 1_200;

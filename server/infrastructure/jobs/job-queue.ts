@@ -17,7 +17,7 @@ export async function removeJob(database: Database, key: string): Promise<void> 
   await sql`select from graphile_worker.remove_job(${key})`.execute(database);
 }
 
-/** Returns the time since the oldest job of `tasks` was first queued, or 0 if there is none. */
+/** Returns the time since the oldest outbox entry or job of `tasks` was first queued, or 0 if there is none. */
 export async function readOldestJobAgeSeconds(
   database: Database,
   tasks: string[],
@@ -26,6 +26,9 @@ export async function readOldestJobAgeSeconds(
     select (extract(epoch from now()) - min(
       coalesce(split_part(key, ':', 1)::numeric / 1000, extract(epoch from created_at))
     ))::float8 as age_seconds
-    from graphile_worker.jobs where task_identifier = any(${tasks})`.execute(database);
+    from (
+      select key, created_at from graphile_worker.jobs where task_identifier = any(${tasks})
+      union all select null, created_at from notice_outbox
+    ) as unsent`.execute(database);
   return rows[0]?.ageSeconds ?? 0;
 }

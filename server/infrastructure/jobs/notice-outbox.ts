@@ -28,14 +28,16 @@ export async function replaceEntries(
   });
 }
 
-/** Deletes the oldest entry that its process did not finish. Returns its notices, or null if none. */
-export async function takeAbandonedEntry(transaction: Database): Promise<Notice[] | null> {
-  const { rows } = await sql<{ homeIds: string[]; notices: StoredNotice[] }>`
+/** Deletes and returns the oldest entry that its process did not finish. */
+export async function takeAbandonedEntry(
+  transaction: Database,
+): Promise<{ notices: Notice[]; createdAt: Date } | null> {
+  const { rows } = await sql<{ homeIds: string[]; notices: StoredNotice[]; createdAt: Date }>`
     delete from notice_outbox where id = (
       select id from notice_outbox where created_at < now() - ${ABANDONED_AFTER}::interval
       order by created_at limit 1 for update skip locked
     )
-    returning home_ids, notices`.execute(transaction);
+    returning home_ids, notices, created_at`.execute(transaction);
   const [entry] = rows;
   if (!entry) return null;
 
@@ -46,11 +48,12 @@ export async function takeAbandonedEntry(transaction: Database): Promise<Notice[
     ])
     .where("id", "=", sql<string>`any(${entry.notices.map(({ id }) => id)})`)
     .execute();
-  return entry.notices.flatMap(({ id, channels }) => {
+  const notices = entry.notices.flatMap(({ id, channels }) => {
     const event = eventRows.find((row) => row.id === id);
     // `notices` also holds those of homes that were skipped after a conflict, or deleted since.
     if (!event?.homeName || !entry.homeIds.includes(event.homeId)) return [];
     const { homeName, timezone } = event;
     return { event: toNoticeEvent(event), homeName, timezone, channels };
   });
+  return { notices, createdAt: entry.createdAt };
 }

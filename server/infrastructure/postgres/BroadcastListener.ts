@@ -41,10 +41,11 @@ export class BroadcastListener {
     this.#subscribers.push(subscriber);
   }
 
-  /** Resolves once writers know whether a subscriber has joined the home, or a reconnect is due. */
-  async updateSubscription(homeId: string): Promise<void> {
-    await this.#homeSubscriptions?.updateSubscription(homeId);
+  /** Tells writers whether a subscriber has joined the home. After false, a reconnect follows. */
+  async updateSubscription(homeId: string): Promise<boolean> {
+    const isUpdated = await this.#homeSubscriptions?.updateSubscription(homeId);
     for (const subscriber of this.#subscribers) subscriber.handleSubscriptionUpdate?.(homeId);
+    return isUpdated ?? false;
   }
 
   async connect(): Promise<void> {
@@ -81,10 +82,12 @@ export class BroadcastListener {
         (error: unknown) => this.#handlePingFailure(client, error),
       );
     }, PING_INTERVAL_MS);
+    // Started now, so that only a connection that fails at once delays the next.
+    const reconnectDelay = delay(RECONNECT_DELAY_MS, undefined, { ref: false });
     client.once("end", () => {
       clearTimeout(pingTimer);
       this.#client = null;
-      void this.#reconnect();
+      void reconnectDelay.then(() => this.#reconnect());
     });
   }
 
@@ -111,6 +114,9 @@ export class BroadcastListener {
       for (const subscriber of this.#subscribers) subscriber.handleBroadcast(broadcast);
     } catch (error) {
       this.log.error({ err: error }, "Broadcast dispatch failed");
+      // It may have been a member's removal, which a reconnect applies.
+      this.#client?.connection.stream.destroy();
+      this.#client = null;
     }
   }
 }

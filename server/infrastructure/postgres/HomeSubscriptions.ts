@@ -46,13 +46,15 @@ export class HomeSubscriptions {
     });
   }
 
-  /** Resolves once the home's row agrees with `isHomeJoined`. A failure ends the connection. */
-  async updateSubscription(homeId: string): Promise<void> {
+  /** Resolves with true once the home's row agrees with `isHomeJoined`, or with false on failure. */
+  async updateSubscription(homeId: string): Promise<boolean> {
     try {
       while (!(await this.#batcher.submit(homeId))) await delay(LOCK_RETRY_DELAY_MS);
+      return true;
     } catch (error) {
       // The next connection subscribes again, and makes the clients refetch.
       this.client.connection.stream.destroy(error as Error);
+      return false;
     }
   }
 }

@@ -31,6 +31,7 @@ export class MessageReceiver {
   readonly #routineBatcher: Batcher<Submission, SubmissionResult>;
   /** The fast path: nearly every message is a heartbeat that changes only times. */
   readonly #heartbeatBatcher: Batcher<HeartbeatRow, Receipt | null>;
+  #arrivalCount = 0;
 
   constructor(
     private readonly context: GatewayLinkContext,
@@ -72,7 +73,8 @@ export class MessageReceiver {
       throw new RefusalError("wrongGatewaySecret");
     }
 
-    const submission = { serial, secretHash, messages };
+    const submission = { serial, secretHash, messages, arrivalIndex: this.#arrivalCount };
+    this.#arrivalCount += 1;
     const heartbeat = findLoneHeartbeat(submission);
     const heartbeatReceipt = heartbeat && (await this.#heartbeatBatcher.submit(heartbeat));
     const { pairingId, unknownSensorMessages } =

@@ -20,8 +20,8 @@ import type { SnapshotCache } from "./SnapshotCache";
 /** `pool` is the gateway link's own. */
 export type GatewayLinkContext = HomeStoreContext & { snapshotCache: SnapshotCache };
 
-/** The valid messages of one HTTP request. */
-export type Submission = GatewayCredentials & { messages: ParsedMessage[] };
+/** The valid messages of one HTTP request. `arrivalIndex` keeps a retry ahead of later requests. */
+export type Submission = GatewayCredentials & { messages: ParsedMessage[]; arrivalIndex: number };
 
 export type Receipt = { pairingId: string | null; unknownSensorMessages: ParsedMessage[] };
 
@@ -85,10 +85,11 @@ async function yieldToBroadcasts(): Promise<void> {
 /** Returns one submission for each gateway, with its messages in order. */
 function mergeSubmissions(submissions: Submission[]): Submission[] {
   const merged = new Map<string, Submission>();
-  for (const submission of submissions) {
-    const { serial, secretHash } = submission;
-    const messages = merged.get(secretHash)?.messages.concat(submission.messages);
-    merged.set(secretHash, messages ? { serial, secretHash, messages } : submission);
+  for (const submission of submissions.toSorted(
+    (left, right) => left.arrivalIndex - right.arrivalIndex,
+  )) {
+    const messages = merged.get(submission.secretHash)?.messages.concat(submission.messages);
+    merged.set(submission.secretHash, messages ? { ...submission, messages } : submission);
   }
   return [...merged.values()];
 }

@@ -26,7 +26,7 @@ export async function exportHistory(
   let remainingRowCount: number = LIMITS.csvRows;
   let { cursor } = query;
   do {
-    await priorityGate.yieldToUrgentWork("appRead");
+    await priorityGate.yieldToUrgentWork();
     const limit = Math.min(CHUNK_ROW_COUNT, remainingRowCount);
     const page = await readEventPage(database, home, { ...query, cursor, limit }, language);
     content += encodeCsvRows(page.events.map((event) => toHistoryRow(event, home.timezone, texts)));

@@ -23,6 +23,9 @@ import { recordResults, resolveDeliveries } from "./deliveries";
 import type { MailContext } from "./delivery-context";
 import { buildNoticeMailContent } from "./notice-content";
 
+/** Even a saturated process sends one mail a second on each connection. */
+const MAX_MAIL_WAIT_MS = 1_000;
+
 /** `failed` may succeed on a retry; `rejected` is permanent. */
 type MailOutcome = "sent" | "failed" | "rejected";
 
@@ -31,7 +34,7 @@ export async function queueNoticeMails(
   context: MailContext,
   { notices }: NoticeJobPayload,
 ): Promise<void> {
-  await context.priorityGate.yieldToUrgentWork("mail");
+  await yieldToPushes(context);
   const deliveries = await resolveDeliveries(context, notices, "mail");
   const writes = deliveries.filter(isRecorded).map((delivery) => ({
     ...toDeliveryRecord(delivery),
@@ -46,7 +49,7 @@ export async function sendNoticeMail(
   payload: NoticeJobPayload,
   attempt: JobAttempt,
 ): Promise<void> {
-  await context.priorityGate.yieldToUrgentWork("mail");
+  await yieldToPushes(context);
   const [delivery] = await resolveDeliveries(context, payload.notices, "mail");
   if (!delivery) return;
   const { notice, recipient, status } = delivery;
@@ -71,6 +74,11 @@ export async function sendAccountMail(
   const content = buildAccountMailContent(mail, context.publicUrl);
   const outcome = await sendMail(context, mail.to, content);
   if (outcome === "failed") await queueRetry(context, { mail }, attempt, { isUrgent: true });
+}
+
+/** A mail takes the CPU time of about ten alarms. Without a push sender, it is the alarm. */
+async function yieldToPushes({ adapters, priorityGate }: MailContext): Promise<void> {
+  if (adapters.push) await priorityGate.yieldToUrgentWork(MAX_MAIL_WAIT_MS);
 }
 
 async function sendMail(

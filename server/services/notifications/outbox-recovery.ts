@@ -9,8 +9,14 @@ export const OUTBOX_RECOVERY_TASK: SweepTask = {
   intervalMs: 1_000,
   runBatch: ({ database }) =>
     database.transaction().execute(async (transaction) => {
-      const notices = await takeAbandonedEntry(transaction);
-      if (notices) await queueJobs(transaction, buildNoticeJobs(notices));
-      return notices !== null;
+      const entry = await takeAbandonedEntry(transaction);
+      if (!entry) return false;
+      const queuedAt = entry.createdAt.getTime();
+      const jobs = buildNoticeJobs(entry.notices).map((job) => ({
+        ...job,
+        payload: { ...job.payload, queuedAt },
+      }));
+      await queueJobs(transaction, jobs);
+      return true;
     }),
 };

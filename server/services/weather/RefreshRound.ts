@@ -29,7 +29,7 @@ export class RefreshRound {
   readonly #refreshes = new Set<Promise<void>>();
   readonly #committer = new Batcher<FetchedReport, undefined>({
     processBatch: async (reports) => {
-      await this.context.priorityGate.yieldToUrgentWork("weather");
+      await this.context.priorityGate.yieldToUrgentWork();
       await commitReports(this.context, reports);
       return reports.map(() => undefined);
     },

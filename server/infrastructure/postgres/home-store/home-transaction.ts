@@ -61,7 +61,7 @@ export async function runHomeTransaction<Result>(
       ...buildWriteQueries(homeDecisions).map((query) => client.query<WriteResult>(query)),
       client.query("commit"),
     ]);
-    const id = writeResults.at(-2)?.rows[0]?.outboxEntryId;
+    const id = writeResults.map(({ rows }) => rows[0]?.outboxEntryId).find(Boolean);
     if (id) relayOutboxEntry({ id, notices: decisions.flatMap(({ notices }) => notices) });
     client.release();
     return result;

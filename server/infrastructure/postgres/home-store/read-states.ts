@@ -30,10 +30,10 @@ export function buildStoredHomeColumns(sensorCondition: string): string {
     (select to_json(gateway)
       from (select ${buildSelectList(GATEWAY_COLUMNS)} from gateways where home_id = homes.id) gateway
     ) as gateway,
-    (select coalesce(json_agg(sensor), '[]')
+    (select coalesce(json_agg(sensor order by id), '[]')
       from (
         select ${buildSelectList(SENSOR_COLUMNS)} from sensors
-        where home_id = homes.id and (${sensorCondition}) order by id
+        where home_id = homes.id and (${sensorCondition})
       ) sensor
     ) as sensors,
     ${HAS_SUBSCRIBERS} as "hasSubscribers"`;

@@ -39,6 +39,9 @@ const WRITES = {
 
 export type WriteName = keyof typeof WRITES;
 
+/** The main query reads these. PostgreSQL would otherwise skip a SELECT in WITH. */
+const WRITES_WITH_RESULT: WriteName[] = ["publishBroadcasts", "insertOutboxEntry"];
+
 export type WriteRows = Map<WriteName, object[]>;
 
 /** `sql` takes `rows` as JSON in `$1`, and selects `homeId` and `is_writable` for each. */
@@ -70,9 +73,8 @@ function buildWriteSql(selectionSql: string, names: WriteName[]): string {
   const definitions = names.map(
     (name, index) => `${name} as (${WRITES[name].replace("$1", () => `$${index + 2}`)})`,
   );
-  // PostgreSQL runs a SELECT in WITH only if the main query reads it.
   const reads = names
-    .filter((name) => /^select|returning/.test(WRITES[name]))
+    .filter((name) => WRITES_WITH_RESULT.includes(name))
     .map((name) => `(table ${name})`);
   const resultColumns = [
     'pg_current_xact_id()::xid as "transactionId"',

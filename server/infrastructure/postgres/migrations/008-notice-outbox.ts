@@ -9,6 +9,7 @@ export const NOTICE_OUTBOX_MIGRATION = `
     vacuum_truncate = off,
     toast.vacuum_truncate = off
   );
+  create index on notice_outbox (created_at);
   -- A row lasts milliseconds, so compressing it gains nothing.
   alter table notice_outbox alter column notices set storage external;
 `;

@@ -42,7 +42,7 @@ const UPDATE_LAST_SEEN_SQL = `
     ) is true
     returning gateways.*, ordinality, siren_alert_id, siren_timeout_at, subscriber_pids
   )
-  select json_agg(json_build_array(ordinality - 1, id)), count(pg_notify('${BROADCAST_CHANNEL}', (
+  select json_object_agg(ordinality - 1, id) as "pairingIds", count(pg_notify('${BROADCAST_CHANNEL}', (
     select to_json(broadcast)::text from (
       select 'heartbeatRecorded' as kind, siren_alert_id as "sirenAlertId",
         siren_timeout_at as "sirenTimeoutAt", ${buildSelectList(GATEWAY_COLUMNS)}
@@ -58,12 +58,10 @@ export async function updateLastSeenTimes(
   pool: pg.Pool,
   heartbeats: HeartbeatRow[],
 ): Promise<(string | null)[]> {
-  const { rows } = await pool.query<[[index: number, pairingId: string][] | null]>({
+  const { rows } = await pool.query<{ pairingIds: Record<number, string> | null }>({
     name: "update-last-seen-times",
     text: UPDATE_LAST_SEEN_SQL,
     values: [JSON.stringify(heartbeats)],
-    rowMode: "array",
   });
-  const pairingIds = new Map(rows[0]?.[0]);
-  return heartbeats.map((_, index) => pairingIds.get(index) ?? null);
+  return heartbeats.map((_, index) => rows[0]?.pairingIds?.[index] ?? null);
 }
