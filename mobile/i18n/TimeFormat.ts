@@ -47,8 +47,8 @@ export class TimeFormat {
 
   /** "14:30", for a caller that shows the zone label separately. */
   formatClockTime(instant: Instant, { seconds }: TimeOptions = {}): string {
-    const pattern = seconds ? "HH:mm:ss" : "HH:mm";
-    return this.toHomeTime(instant).time.slice(0, pattern.length);
+    const length = seconds ? "HH:mm:ss".length : "HH:mm".length;
+    return this.toHomeTime(instant).time.slice(0, length);
   }
 
   /** "JST", or undefined when the device's clock reads the same. */

@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type Dashboard, SECOND_MS } from "@sillwatch/contract";
 import { type ReactElement, useEffect } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { GatewayFields } from "@/components/pairing/gateway-fields";
 import { usePorts } from "@/composition/PortsProvider";
@@ -33,6 +34,7 @@ function AddGatewayFlow({ dashboard, resource }: AddGatewayFlowProps): ReactElem
   const isFocused = useIsFocused();
   const { form, phase, setPhase, isSerialClaimed, isConnected, startPairing } =
     useGatewayPairing(dashboard);
+  const gatewayType = useWatch({ control: form.control, name: "type" });
 
   // Waits for the focus, so that an alert opened on top of this screen is not closed.
   useEffect(() => {
@@ -60,7 +62,7 @@ function AddGatewayFlow({ dashboard, resource }: AddGatewayFlowProps): ReactElem
         <Banner
           tone="red"
           message={t("devices.gateway.notFound")}
-          detail={t(`devices.gateway.${form.watch("type")}.advice`)}
+          detail={t(`devices.gateway.${gatewayType}.advice`)}
         />
       )}
       <Button

@@ -61,6 +61,7 @@ export function AlertDetailScreen({ route }: ScreenProps<"AlertDetail">): ReactE
         >
           {(alert) => (
             <AlertDetail
+              key={alert.id}
               alert={alert}
               sirenState={sirenState}
               isOffline={resource.freshness === "offline"}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { IconButton, layout, SectionLabel, SPACING } from "@/design-system";
@@ -15,6 +15,8 @@ import type { TabScreenProps } from "@/screens/navigation/params";
 import { useAppNavigation } from "@/screens/navigation/use-app-navigation";
 import { ListScreenShell } from "@/screens/shell/list-screen-shell";
 
+const INITIAL_ROW_COUNT = 10;
+
 export function DashboardScreen({ homeId }: TabScreenProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -23,6 +25,9 @@ export function DashboardScreen({ homeId }: TabScreenProps): ReactElement {
   const dashboard = resource.data;
   const home = dashboard?.home ?? summary;
   const renderSensor = useSensorRenderer(dashboard);
+  // FlatList puts its footer after the last mounted row, where it would hide the remaining sensors.
+  const [hasReachedEnd, setHasReachedEnd] = useState(false);
+  const showsFooter = dashboard && (hasReachedEnd || dashboard.sensors.length <= INITIAL_ROW_COUNT);
 
   // Only one banner precedes the arm card, so that the toggle never needs scrolling to.
   return (
@@ -52,8 +57,11 @@ export function DashboardScreen({ homeId }: TabScreenProps): ReactElement {
       }
       data={dashboard?.sensors}
       renderItem={renderSensor}
+      initialNumToRender={INITIAL_ROW_COUNT}
+      onEndReachedThreshold={2}
+      onEndReached={() => setHasReachedEnd(dashboard !== undefined)}
       ListFooterComponent={
-        dashboard && (
+        showsFooter ? (
           <View style={[layout.stack, dashboard.sensors.length > 0 && styles.footer]}>
             <SensorListEnd dashboard={dashboard} />
             <WeatherSection
@@ -62,7 +70,7 @@ export function DashboardScreen({ homeId }: TabScreenProps): ReactElement {
               capabilities={dashboard.capabilities}
             />
           </View>
-        )
+        ) : null
       }
     />
   );

@@ -82,7 +82,7 @@ test("a minute that changes no text renders no row", async ({ page, server, open
   expect(await takeRenderedRows(page)).toEqual([]);
 });
 
-test("a dashboard of 40 sensors mounts its last rows on scrolling", async ({
+test("a dashboard of 40 sensors mounts its last rows, and then its footer, on scrolling", async ({
   page,
   server,
   openApp,
@@ -93,11 +93,14 @@ test("a dashboard of 40 sensors mounts its last rows on scrolling", async ({
   const rows = getButton(page, /^Window/);
   await expect(rows.nth(15)).toBeAttached();
   expect(await rows.count()).toBeLessThan(30);
+  await expect(getButton(page, "Add sensor")).toHaveCount(0);
 
   await expect(async () => {
     await rows.last().scrollIntoViewIfNeeded();
     expect(await getButton(page, /^Window 39/).count()).toBe(1);
   }).toPass();
+  await rows.last().evaluate((row) => row.scrollIntoView());
+  await expect(getButton(page, "Add sensor")).toBeAttached();
 });
 
 test("a press on Silence alarm survives a burst of 30 detections", async ({

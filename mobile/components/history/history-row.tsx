@@ -33,7 +33,7 @@ export const HistoryRow = memo(function HistoryRow({
     if (height > 0) rowHeights.set(slot.id, height);
   }
 
-  const placeholderHeight = event ? undefined : (rowHeights.get(slot.id) ?? SIZES.row);
+  const placeholderHeight = event ? undefined : rowHeights.get(slot.id);
   return (
     <View style={[layout.stack, { height: placeholderHeight }]} onLayout={recordHeight}>
       {slot.isFirstOfDay && <SectionLabel>{timeFormat.formatDay(slot.date, nowMs)}</SectionLabel>}
@@ -51,4 +51,6 @@ export const HistoryRow = memo(function HistoryRow({
   );
 });
 
-const styles = StyleSheet.create({ placeholder: { flex: 1, borderRadius: RADII.row } });
+const styles = StyleSheet.create({
+  placeholder: { flexGrow: 1, minHeight: SIZES.row, borderRadius: RADII.row },
+});

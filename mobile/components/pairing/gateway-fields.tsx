@@ -1,6 +1,6 @@
 import { GATEWAY_TYPES, type RouteInput } from "@sillwatch/contract";
 import type { ReactElement } from "react";
-import type { UseFormReturn } from "react-hook-form";
+import { type UseFormReturn, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import { FormCodeField, useBoundField } from "@/components/form/form-fields";
@@ -26,7 +26,7 @@ export function GatewayFields({
 }: GatewayFieldsProps): ReactElement {
   const { t } = useTranslation();
   const typeField = useBoundField({ control: form.control, name: "type" });
-  const type = form.watch("type");
+  const type = useWatch({ control: form.control, name: "type" });
   const { height } = useWindowDimensions();
   const fontScale = useFontScale();
   const showsLabel = !isReadOnly || height / fontScale >= MIN_HEIGHT_FOR_BOTH_CARDS;

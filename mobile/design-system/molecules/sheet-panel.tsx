@@ -12,16 +12,16 @@ const CLOSE_DISTANCE = 80;
 
 export function SheetPanel({ header, onClose, style, children }: SheetPanelProps): ReactElement {
   const offsetY = useSharedValue(0);
-  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.value }] }));
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offsetY.get() }] }));
   const dragGesture = Gesture.Pan()
     .activeOffsetY(DRAG_START_DISTANCE)
     .onUpdate(({ translationY }) => {
-      offsetY.value = Math.max(0, translationY);
+      offsetY.set(Math.max(0, translationY));
     })
     .onEnd(({ translationY }, isCompleted) => {
       if (isCompleted && translationY > CLOSE_DISTANCE) scheduleOnRN(onClose);
       // The offset always resets, because a form with unsaved changes stays open after `onClose`.
-      offsetY.value = withTiming(0);
+      offsetY.set(withTiming(0));
     });
 
   // On Android a Modal is a separate window, outside the app's gesture root.

@@ -1,5 +1,4 @@
 import { DAY_MS } from "@sillwatch/contract";
-import fc from "fast-check";
 import { expect, test } from "vitest";
 import { createTranslator } from "@/i18n/create-translator";
 import { moment } from "@/i18n/moment";
@@ -35,17 +34,16 @@ test.each([
   expect(createFormat("Asia/Tokyo", language).formatDay(date, NOW_MS)).toBe(expected);
 });
 
-test("dates and times agree with moment's in every zone", () => {
-  const zones = fc.constantFrom(...moment.tz.names());
-  const timesMs = fc.integer({ min: NOW_MS - 400 * DAY_MS, max: NOW_MS + 400 * DAY_MS });
-  fc.assert(
-    fc.property(zones, timesMs, (zone, timeMs) => {
-      const format = createFormat(zone);
+test("dates and times agree with moment's around every transition of every zone", () => {
+  for (const zone of moment.tz.names()) {
+    const format = createFormat(zone);
+    const transitionsMs = moment.tz.zone(zone).untils.filter(Number.isFinite);
+    for (const timeMs of [NOW_MS, ...transitionsMs.flatMap((timeMs) => [timeMs - 1, timeMs])]) {
       const time = format.formatClockTime(timeMs, { seconds: true });
       const expected = moment.tz(timeMs, zone).format("YYYY-MM-DD HH:mm:ss");
       expect(`${format.toLocalDate(timeMs)} ${time}`).toBe(expected);
-    }),
-  );
+    }
+  }
 });
 
 test("the day the clocks go back has 25 hours", () => {

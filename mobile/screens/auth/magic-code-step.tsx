@@ -1,5 +1,6 @@
 import { LIMITS, verifyEmailSchema } from "@sillwatch/contract";
 import { type ReactElement, useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { IntroCard } from "@/components/auth/intro-card";
 import { MailedCodeField } from "@/components/auth/mailed-code-field";
@@ -40,7 +41,7 @@ export function MagicCodeStep({
       if (resetsPassword && !passwordCleared) dispatch(passwordResetRequested());
     },
   });
-  const showsLinkCode = form.watch("code") === linkCode;
+  const showsLinkCode = useWatch({ control: form.control, name: "code" }) === linkCode;
 
   return (
     <ScreenShell

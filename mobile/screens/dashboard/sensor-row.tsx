@@ -31,7 +31,7 @@ export const SensorRow = memo(function SensorRow({
   return <RowContent {...view} sensor={sensor} subline={joinTexts(t, view.subline)} t={t} />;
 });
 
-/** Skips the ticks of the clock that leave the subline unchanged. */
+/** Skips the ticks of the clock that leave the subline unchanged. Taking `t` saves a subscription. */
 const RowContent = memo(function RowContent({ sensor, t, ...view }: RowContentProps): ReactElement {
   const navigation = useAppNavigation();
   const { id: sensorId, homeId, name, batteryPct } = sensor;

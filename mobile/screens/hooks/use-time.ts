@@ -7,8 +7,11 @@ import { selectDeviceTimezone } from "@/store/slices/preferences-slice";
 
 /** Returns the server's time in epoch milliseconds, and renders again every `intervalMs`. */
 export function useServerNow(intervalMs: number): number {
+  // React Compiler would cache `Date.now()`, which would freeze every countdown.
   "use no memo";
   const offsetMs = useAppSelector(selectServerOffsetMs);
+  // Android's timers stop during sleep, so a return to the foreground must also render.
+  useAppSelector((state) => state.connection.isForeground);
   const [, tick] = useReducer((tickCount: number) => tickCount + 1, 0);
   useEffect(() => {
     const timer = setInterval(tick, intervalMs);

@@ -40,7 +40,7 @@ export function useWriteForm<Schema extends AnyObjectSchema, Result>({
   write,
   onAccepted,
 }: WriteFormOptions<Schema, Result>): WriteForm<InferType<Schema>> {
-  // `watch` and `formState` change inside one object, so callers need a new form on each render.
+  // `formState` changes inside one object, so callers need a new form on each render.
   "use no memo";
   type Values = InferType<Schema>;
   const { t } = useTranslation();

@@ -1,5 +1,6 @@
 import { claimGatewaySchema, type Dashboard, type RouteInput } from "@sillwatch/contract";
 import { useState } from "react";
+import { useWatch } from "react-hook-form";
 import { useWriteForm, type WriteForm } from "@/screens/hooks/use-write-form";
 import type { PairingPhase } from "@/screens/pairing/pairing-wait";
 import { useClaimGatewayMutation } from "@/store/api/devices-api";
@@ -30,7 +31,7 @@ export function useGatewayPairing({ home, gateway }: Dashboard): GatewayPairing 
     write: (values) => claimGateway({ homeId: home.id, ...values }),
     onAccepted: ({ id }) => waitForClaim(id),
   });
-  const isSerialClaimed = form.watch("serial") === openClaim?.serial;
+  const isSerialClaimed = useWatch({ control: form.control, name: "serial" }) === openClaim?.serial;
 
   function waitForClaim(id: string): void {
     setClaimId(id);
