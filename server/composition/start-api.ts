@@ -58,5 +58,6 @@ export async function startApi(
   const url = await app.listen({ host, port }).catch((cause: unknown) => {
     throw new Error("The address in HOST and PORT could not be bound", { cause });
   });
+  log.info(`Server listening at ${url}`);
   return { url, isDatabaseConnected };
 }

@@ -49,8 +49,12 @@ export class BroadcastListener {
   }
 
   async connect(): Promise<void> {
-    const config = { ...getClientConfig(this.databaseUrl), query_timeout: PING_TIMEOUT_MS };
-    const client = new pg.Client(config);
+    const client = new pg.Client({
+      ...getClientConfig(this.databaseUrl),
+      query_timeout: PING_TIMEOUT_MS,
+      // A ping and a subscription can run at the same time.
+      pipeline: true,
+    });
     client.on("error", (error) => this.log.warn({ err: error }, "Database connection lost"));
     // Held back until missed removals are applied, so that a removed member receives nothing.
     const heldPayloads: string[] = [];

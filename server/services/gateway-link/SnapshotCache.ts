@@ -8,6 +8,9 @@ import type { GatewayCredentials } from "../../infrastructure/secrets";
 /** Counts homes, gateways and sensors, of about 500 bytes each. */
 const MAX_RECORD_COUNT = 12_000;
 
+const MAX_CONTENDED_COUNT = 2_000;
+const CONTENTION_TIMEOUT_MS = 2_000;
+
 /**
  * The snapshots of homes with a recent detection, so that the rest of a burst needs no read. Each
  * commit checks its snapshot, so an eviction only saves a retry and is never needed for safety.
@@ -22,6 +25,10 @@ export class SnapshotCache implements BroadcastSubscriber {
     dispose: ({ home }) => this.#serialsByHomeId.delete(home.id),
     noDisposeOnSet: true,
   });
+  readonly #contendedSerials = new LRUCache<string, true>({
+    max: MAX_CONTENDED_COUNT,
+    ttl: CONTENTION_TIMEOUT_MS,
+  });
 
   getSnapshot({ serial, secretHash }: GatewayCredentials): HomeSnapshot | undefined {
     const snapshot = this.#snapshotsBySerial.get(serial);
@@ -30,12 +37,19 @@ export class SnapshotCache implements BroadcastSubscriber {
 
   setSnapshot(snapshot: HomeSnapshot): void {
     const { home, gateway } = snapshot;
+    if (this.#contendedSerials.has(gateway.serial)) return;
     this.#snapshotsBySerial.set(gateway.serial, snapshot);
     this.#serialsByHomeId.set(home.id, gateway.serial);
   }
 
   evictSnapshot(serial: string): void {
     this.#snapshotsBySerial.delete(serial);
+  }
+
+  /** Stops caching the home for a while, because another process may be taking part of its burst. */
+  recordConflict(serial: string): void {
+    this.evictSnapshot(serial);
+    this.#contendedSerials.set(serial, true);
   }
 
   handleBroadcast(broadcast: Broadcast): void {

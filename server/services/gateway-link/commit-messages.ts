@@ -66,7 +66,8 @@ export async function commitSubmissions(
   if (outboxEntry) relayOutboxEntry(outboxEntry);
   for (const { snapshot, decision } of decisions) {
     const newSnapshot = newSnapshots.get(snapshot.secretHash);
-    if (newSnapshot && decision.newEvents.length > 0) snapshotCache.setSnapshot(newSnapshot);
+    if (!newSnapshot) snapshotCache.recordConflict(snapshot.gateway.serial);
+    else if (decision.newEvents.length > 0) snapshotCache.setSnapshot(newSnapshot);
     else snapshotCache.evictSnapshot(snapshot.gateway.serial);
   }
   return submissions.map(({ secretHash }): SubmissionResult => {

@@ -7,6 +7,9 @@ import { waitUntil } from "../wait";
 /** Holds no .env, so a developer's own settings never reach a test. */
 export const WORKING_DIRECTORY = fileURLToPath(new URL(".", import.meta.url));
 
+/** Node's options in `npm start`. */
+const START_OPTIONS = ["--enable-source-maps", "--max-semi-space-size=16"];
+
 const START_TIMEOUT_MS = 40_000;
 
 const DEFAULT_ENVIRONMENT = {
@@ -107,7 +110,7 @@ export class ServerProcess {
     const { env, entry = "source", bundlePath, nodeArguments = [] } = this.options;
     const entryArguments =
       entry === "build"
-        ? ["--enable-source-maps", bundlePath ?? getServerPath("dist/main.js")]
+        ? [...START_OPTIONS, bundlePath ?? getServerPath("dist/main.js")]
         : ["--import", "tsx", getServerPath("main.ts")];
     const child = spawn(process.execPath, [...nodeArguments, ...entryArguments], {
       cwd: WORKING_DIRECTORY,

@@ -105,17 +105,25 @@ function buildCommitQuery(decisions: SnapshotDecision[]): pg.QueryConfig {
   return buildWriteQuery({ name: "unchanged", sql: LOCK_UNCHANGED_HOMES_SQL, rows }, writes);
 }
 
+/**
+ * Updates the records of `snapshot` in place, because V8 copies a copy several times slower than an
+ * original. `snapshot` keeps its old versions, so no other decision on it can commit.
+ */
 function createNextSnapshot(
   { snapshot, decision, changes }: SnapshotDecision,
   transactionId: string,
 ): HomeSnapshot {
+  for (const sensor of snapshot.sensors) {
+    Object.assign(
+      sensor,
+      changes.sensors.find(({ id }) => id === sensor.id),
+    );
+  }
   return {
     secretHash: snapshot.secretHash,
-    home: changes.home ?? snapshot.home,
-    gateway: changes.gateway ?? snapshot.gateway,
-    sensors: snapshot.sensors.map(
-      (sensor) => changes.sensors.find(({ id }) => id === sensor.id) ?? sensor,
-    ),
+    home: Object.assign(snapshot.home, changes.home),
+    gateway: Object.assign(snapshot.gateway, changes.gateway),
+    sensors: snapshot.sensors,
     hasSubscribers: snapshot.hasSubscribers,
     homeVersion: isHomeRowWritten(decision, changes) ? transactionId : snapshot.homeVersion,
     gatewayVersion: changes.gateway ? transactionId : snapshot.gatewayVersion,

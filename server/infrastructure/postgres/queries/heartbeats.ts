@@ -20,10 +20,12 @@ export type HeartbeatRow = GatewayCredentials & {
  */
 const UPDATE_LAST_SEEN_SQL = `
   with heartbeat as materialized (
-    select * from rows from (
-      json_to_recordset($1) as (serial text, "secretHash" text, "receivedAt" bigint,
-        "clockOffsetMs" bigint, firmware text, "bootId" text)
-    ) with ordinality as input,
+    select * from (
+      select fields->>0 as serial, fields->>1 as "secretHash", (fields->>2)::bigint as "receivedAt",
+        (fields->>3)::bigint as "clockOffsetMs", fields->>4 as firmware, fields->>5 as "bootId",
+        ordinality
+      from jsonb_array_elements($1) with ordinality as element (fields) offset 0
+    ) as input,
     lateral (
       select id as locked_home_id, siren_alert_id, siren_timeout_at, subscriber_pids from homes
       where id = (select home_id from gateways where serial = input.serial)
@@ -61,7 +63,12 @@ export async function updateLastSeenTimes(
   const { rows } = await pool.query<{ pairingIds: Record<number, string> | null }>({
     name: "update-last-seen-times",
     text: UPDATE_LAST_SEEN_SQL,
-    values: [JSON.stringify(heartbeats)],
+    values: [JSON.stringify(heartbeats.map(listFields))],
   });
   return heartbeats.map((_, index) => rows[0]?.pairingIds?.[index] ?? null);
+}
+
+/** Field names would double the JSON that both sides process for every heartbeat. */
+function listFields(row: HeartbeatRow): unknown[] {
+  return [row.serial, row.secretHash, row.receivedAt, row.clockOffsetMs, row.firmware, row.bootId];
 }

@@ -1,5 +1,6 @@
+import type { IncomingMessage } from "node:http";
 import { getValidationMessage, LIMITS, type Refusal } from "@sillwatch/contract";
-import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import type { FastifyError } from "fastify";
 import type { Logger } from "pino";
 import {
   InvalidInputError,
@@ -24,41 +25,40 @@ const RETRY_AFTER_SECONDS: Partial<Record<RefusalCode, number>> = {
 };
 const DEFAULT_RETRY_AFTER_SECONDS = 60;
 
-/** Answers every error as a Refusal in the caller's language. */
-export function createErrorHandler(
-  log: Logger,
-): (error: Error, request: FastifyRequest, reply: FastifyReply) => void {
-  return (error, _request, reply) => sendRefusal(error, reply, log);
-}
+export type ErrorResponse = { status: number; headers: Record<string, string>; body: Refusal };
 
-function sendRefusal(error: Error, reply: FastifyReply, log: Logger): void {
-  const { request } = reply;
+/** Makes any error a Refusal in the caller's language. The URL can hold a mailed code, so `routeName` is logged. */
+export function toErrorResponse(
+  error: Error,
+  request: IncomingMessage,
+  routeName: string | undefined,
+  log: Logger,
+): ErrorResponse {
   const language = getRequestLanguage(request.headers);
   if (error instanceof InvalidMessageError) {
-    reply.status(400).send({ code: "invalidMessage", message: error.message } satisfies Refusal);
-    return;
+    return { status: 400, headers: {}, body: { code: "invalidMessage", message: error.message } };
   }
   if (error instanceof InvalidInputError) {
     const { code, field } = error;
     const text = getValidationMessage(code, language);
     const message = code === "invalidValue" && field ? `${field}: ${text}` : text;
-    reply.status(400).send({ code, message, field } satisfies Refusal);
-    return;
+    return { status: 400, headers: {}, body: { code, message, field } };
   }
 
   const code = error instanceof RefusalError ? error.code : classifyError(error);
   const field = error instanceof RefusalError ? error.field : undefined;
   if (code === "internalError") {
-    // The route's pattern, because the request's own URL can hold a mailed code.
-    log.error({ err: error }, `${request.method} ${request.routeOptions.url} failed`);
+    log.error({ err: error }, `${request.method} ${routeName} failed`);
   } else if (code === "databaseUnavailable" && !(error instanceof RefusalError)) {
     log.warn({ err: error }, "Request refused because the database is unavailable");
   }
 
   const status = REFUSAL_STATUSES[code];
-  if (status === 429 || status === 503) reply.header("retry-after", getRetryAfter(error, code));
-  const refusal: Refusal = { code, message: getRefusalMessage(code, language), field };
-  reply.status(status).send(refusal);
+  const headers: ErrorResponse["headers"] = {};
+  if (status === 429 || status === 503) headers["retry-after"] = String(getRetryAfter(error, code));
+  // The rest of the body is not read.
+  if (code === "bodyTooLarge") headers.connection = "close";
+  return { status, headers, body: { code, message: getRefusalMessage(code, language), field } };
 }
 
 function getRetryAfter(error: Error, code: RefusalCode): number {
