@@ -1,9 +1,8 @@
 import type { Server as HttpServer } from "node:http";
 import { type ClientToServerEvents, LIMITS, type ServerToClientEvents } from "@sillwatch/contract";
 import { Server, type Socket } from "socket.io";
-import { type Broadcast, createHomeBroadcast } from "../domain/broadcast";
+import type { Broadcast } from "../domain/broadcast";
 import { RefusalError } from "../domain/RefusalError";
-import { toGateway } from "../domain/views/home-view";
 import type {
   BroadcastListener,
   BroadcastSubscriber,
@@ -68,11 +67,6 @@ export class RealtimeServer implements BroadcastSubscriber {
         // The compiler cannot correlate `name` with `payload` across the union.
         (socket as Socket).emit(broadcast.name, broadcast.payload);
       }
-    } else if (broadcast.kind === "heartbeatRecorded") {
-      const payload = toGateway(broadcast, broadcast, this.context.clock.now());
-      this.handleBroadcast(
-        createHomeBroadcast(payload.homeId, { name: "gateway:status", payload }),
-      );
     } else if (broadcast.kind === "memberAdded") {
       this.#io.to(getUserRoom(broadcast.userId)).emit("home:added", { homeId: broadcast.homeId });
     } else if (broadcast.kind === "memberRemoved") {

@@ -1,5 +1,4 @@
 import type { HomeMessages } from "@sillwatch/contract";
-import type { GatewayRecord, SirenState } from "./home/state";
 
 export type HomeMessage = {
   [Name in keyof HomeMessages]: { name: Name; payload: HomeMessages[Name] };
@@ -8,8 +7,6 @@ export type HomeMessage = {
 /** What a transaction tells every server process, in commit order. */
 export type Broadcast =
   | ({ kind: "homeMessage"; homeId: string } & HomeMessage)
-  /** Built in SQL for a heartbeat that needs no decision. Sockets get it as `gateway:status`. */
-  | ({ kind: "heartbeatRecorded" } & GatewayRecord & SirenState)
   | { kind: "memberAdded" | "memberRemoved"; homeId: string; userId: string }
   | { kind: "sessionEnded"; sessionId: string }
   /** The gateway's commands, pairing or secret changed, so its held polls read again. */

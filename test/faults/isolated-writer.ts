@@ -11,7 +11,7 @@ export function createIsolatedWriter({ database, clock }) {
   const pool = createLookupPool(database.url, 1);
   onTestFinished(() => pool.end());
   const context = { pool, clock, snapshotCache: new SnapshotCache(), relayOutboxEntry() {} };
-  return { commitBatch: (...submissions) => commitSubmissions(context, submissions) };
+  return { pool, commitBatch: (...submissions) => commitSubmissions(context, submissions) };
 }
 
 export function createImpact({ server, gateway, sensor }, options = {}) {

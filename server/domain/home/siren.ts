@@ -2,13 +2,13 @@ import { CHANNELS, SECOND_MS } from "@sillwatch/contract";
 import type { EpochMs } from "../time";
 import { findCommand, queueCommand, removeCommands, SILENCE_COMMAND_KEY } from "./commands";
 import { type Decision, queueNotice, recordEvent } from "./decision";
-import type { Actor, EventRecord, HomeRecord, Incident, SirenState } from "./state";
+import type { Actor, EventRecord, HomeRecord, Incident } from "./state";
 
 /** Enough to group a backlog's alarms while they arrive interleaved with live ones. */
 const RECENT_INCIDENT_COUNT = 3;
 
 /** Returns when the sounding siren stops, or null if it is not sounding at `now`. */
-export function getSirenUntil(home: SirenState, now: EpochMs): EpochMs | null {
+export function getSirenUntil(home: HomeRecord, now: EpochMs): EpochMs | null {
   const { sirenAlertId, sirenTimeoutAt } = home;
   return sirenAlertId !== null && sirenTimeoutAt !== null && sirenTimeoutAt > now
     ? sirenTimeoutAt

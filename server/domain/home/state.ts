@@ -48,8 +48,6 @@ export type HomeRecord = {
   createdAt: EpochMs;
 };
 
-export type SirenState = Pick<HomeRecord, "sirenAlertId" | "sirenTimeoutAt">;
-
 /** `event` becomes an alarm at `until` unless the home is disarmed first. */
 export type EntryDelay = { event: EventRecord; until: EpochMs };
 

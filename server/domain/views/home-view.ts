@@ -15,7 +15,7 @@ import {
   SILENCE_COMMAND_KEY,
 } from "../home/commands";
 import { getSirenUntil } from "../home/siren";
-import type { GatewayRecord, HomeState, SensorRecord, SirenState } from "../home/state";
+import type { GatewayRecord, HomeRecord, HomeState, SensorRecord } from "../home/state";
 import { getInactivityDueAt } from "../home/watch-over";
 import { type EpochMs, toIsoDateTime } from "../time";
 
@@ -71,7 +71,7 @@ export function toHomeSummary(
   };
 }
 
-export function toGateway(home: SirenState, gateway: GatewayRecord, now: EpochMs): Gateway {
+export function toGateway(home: HomeRecord, gateway: GatewayRecord, now: EpochMs): Gateway {
   const sirenUntil = getSirenUntil(home, now);
   const silenceCommand = findCommand(gateway, SILENCE_COMMAND_KEY);
   const isSilencePending = silenceCommand && !isCommandExpired(silenceCommand, now);

@@ -1,5 +1,6 @@
 import type pg from "pg";
 import { BROADCAST_CHANNEL } from "../broadcast-channel";
+import { buildKeyMatch } from "../key-match";
 import { EVENT_COLUMNS, GATEWAY_COLUMNS, HOME_COLUMNS, SENSOR_COLUMNS } from "./columns";
 import { buildInputSql, buildInsertSql, buildUpdateSql } from "./record-sql";
 
@@ -9,28 +10,20 @@ const IS_WRITABLE = `"homeId" = any(${WRITABLE_HOME_IDS})`;
 /** Each write takes a JSON array of rows as `$1`, and leaves out those of unwritable homes. */
 const WRITES = {
   deleteGateways: `delete from gateways using ${buildInputSql({ homeId: "uuid" })}
-    where home_id = "homeId" and ${IS_WRITABLE}`,
+    where ${buildRowMatch("home_id", '"homeId"')}`,
   deleteSensors: `delete from sensors using ${buildInputSql({ homeId: "uuid", id: "uuid" })}
-    where sensors.id = input.id and ${IS_WRITABLE}`,
+    where ${buildRowMatch("sensors.id", "input.id")}`,
   insertGateways: buildInsertSql("gateways", GATEWAY_COLUMNS, IS_WRITABLE),
   insertSensors: buildInsertSql("sensors", SENSOR_COLUMNS, IS_WRITABLE),
   insertEvents: buildInsertSql("events", EVENT_COLUMNS, IS_WRITABLE),
-  updateHomes: buildUpdateSql("homes", HOME_COLUMNS, `homes.id = "homeId" and ${IS_WRITABLE}`),
-  updateGateways: buildUpdateSql(
-    "gateways",
-    GATEWAY_COLUMNS,
-    `home_id = "homeId" and ${IS_WRITABLE}`,
-  ),
-  updateSensors: buildUpdateSql(
-    "sensors",
-    SENSOR_COLUMNS,
-    `sensors.id = input.id and ${IS_WRITABLE}`,
-  ),
+  updateHomes: buildUpdateSql("homes", HOME_COLUMNS, buildRowMatch("homes.id", '"homeId"')),
+  updateGateways: buildUpdateSql("gateways", GATEWAY_COLUMNS, buildRowMatch("home_id", '"homeId"')),
+  updateSensors: buildUpdateSql("sensors", SENSOR_COLUMNS, buildRowMatch("sensors.id", "input.id")),
   // A review during the entry delay was of an opening, not of the alarm that it became.
   escalateEvents: `update events
     set incident_id = "incidentId", reviewed_by = null, reviewed_at = null, review_note = null
     from ${buildInputSql({ homeId: "uuid", id: "uuid", incidentId: "uuid" })}
-    where events.id = input.id and ${IS_WRITABLE}`,
+    where ${buildRowMatch("events.id", "input.id")}`,
   publishBroadcasts: `select count(pg_notify('${BROADCAST_CHANNEL}', broadcast::text))
     from ${buildInputSql({ homeId: "uuid", broadcast: "json" })} where ${IS_WRITABLE}`,
   insertOutboxEntry: `insert into notice_outbox (id, home_ids, notices)
@@ -82,4 +75,8 @@ function buildWriteSql(selectionSql: string, names: WriteName[]): string {
   ];
   return `with ${[`selection as materialized (${selectionSql})`, ...definitions].join(", ")}
     select ${[...resultColumns, ...reads].join(", ")}`;
+}
+
+function buildRowMatch(keyColumn: string, inputColumn: string): string {
+  return `${buildKeyMatch(keyColumn, inputColumn)} and ${IS_WRITABLE}`;
 }

@@ -2,6 +2,7 @@ import type pg from "pg";
 import type { ArmEvent } from "../../../domain/home/arm-history";
 import type { QueuedCommand } from "../../../domain/home/state";
 import type { EpochMs } from "../../../domain/time";
+import { buildKeyMatch } from "../key-match";
 
 // These run for every gateway call, so they are prepared statements instead of Kysely queries.
 
@@ -30,8 +31,10 @@ export async function readArmHistory(
 export async function readCommandQueues(pool: pg.Pool, serials: string[]): Promise<CommandQueue[]> {
   const { rows } = await pool.query<CommandQueue>({
     name: "read-command-queues",
-    text: `select serial, secret_hash as "secretHash", id as "pairingId", commands
-      from gateway_devices left join gateways using (serial) where serial = any($1)`,
+    text: `select device.serial, secret_hash as "secretHash", id as "pairingId", commands
+      from gateway_devices as device
+      left join gateways on ${buildKeyMatch("gateways.serial", "device.serial")}
+      where device.serial = any($1)`,
     values: [serials],
   });
   return rows;
