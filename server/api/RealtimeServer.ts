@@ -97,6 +97,8 @@ export class RealtimeServer implements BroadcastSubscriber {
       // Not awaited, so that a locked home holds up no other home's broadcasts.
       void this.#updateSubscriptions(toHomeIds(socket.rooms)).then((isSubscribed) => {
         if (isSubscribed) socket.emit("cache:invalidate", {});
+        // The app must stop showing its data as live. It reconnects by itself.
+        else socket.conn.close();
       });
     }
   }

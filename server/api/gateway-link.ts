@@ -13,6 +13,10 @@ import { getBearerToken } from "./request-headers";
 
 export type GatewayLink = { receiver: MessageReceiver; poller: CommandPoller };
 
+// HTTP/1.1 lets a request name the whole URL.
+const EVENTS_URL_PATTERN = /^(https?:\/\/[^/]+)?\/gateway\/events(\?|$)/;
+const COMMANDS_URL_PATTERN = /^(https?:\/\/[^/]+)?\/gateway\/commands(\?|$)/;
+
 /**
  * Serves the gateways' two routes, and passes other requests to `handleOtherRequest`. They bypass
  * Fastify to save its cost, because they are nearly all of the traffic and use no plugin.
@@ -63,8 +67,8 @@ export function createGatewayListener(
 }
 
 function isGatewayRequest({ method, url = "" }: IncomingMessage): boolean {
-  if (method === "POST") return /^\/gateway\/events(\?|$)/.test(url);
-  return method === "GET" && /^\/gateway\/commands(\?|$)/.test(url);
+  if (method === "POST") return EVENTS_URL_PATTERN.test(url);
+  return method === "GET" && COMMANDS_URL_PATTERN.test(url);
 }
 
 function parseWaitSeconds({ url = "" }: IncomingMessage): number {

@@ -1,3 +1,5 @@
+import { once } from "node:events";
+import { request } from "node:http";
 import { Readable } from "node:stream";
 import { LIMITS } from "@sillwatch/contract";
 import { expect, test } from "vitest";
@@ -24,6 +26,16 @@ test.each([
   const fixture = await setUpHome();
 
   await postBody(fixture, prefix + encodeOpening(fixture), options);
+
+  expect(await fixture.home.getEvents("open")).toHaveLength(1);
+});
+
+test("a detection whose request line holds the whole URL is stored", async () => {
+  const fixture = await setUpHome();
+  const url = `${fixture.server.url}/gateway/events`;
+  const options = { method: "POST", path: url, headers: fixture.rawGateway.headers };
+
+  await once(request(url, options).end(encodeOpening(fixture)), "close");
 
   expect(await fixture.home.getEvents("open")).toHaveLength(1);
 });

@@ -44,7 +44,10 @@ export function buildRetryJob(
 }
 
 /** Starts with `queuedAt` for the age metric, because the `jobs` view shows keys but no payloads. */
-export function getRetryJobKey({ queuedAt, jobId }: JobAttempt): string {
+export function getRetryJobKey({
+  queuedAt,
+  jobId,
+}: Pick<JobAttempt, "queuedAt" | "jobId">): string {
   return `${queuedAt}:${jobId}`;
 }
 

@@ -66,8 +66,10 @@ export class BroadcastListener {
       await client.connect();
       // A subscription ends with its connection, so it need not survive a crash.
       await client.query(`set synchronous_commit = off; listen ${BROADCAST_CHANNEL}`);
-      this.#homeSubscriptions = new HomeSubscriptions(client, (homeId) =>
-        this.#subscribers.some((subscriber) => subscriber.isHomeJoined?.(homeId)),
+      this.#homeSubscriptions = new HomeSubscriptions(
+        client,
+        (homeId) => this.#subscribers.some((subscriber) => subscriber.isHomeJoined?.(homeId)),
+        (error) => this.#handleQueryFailure(client, error),
       );
       for (const subscriber of this.#subscribers) await subscriber.resynchronize();
       // Fails if the connection broke meanwhile, before there was an `end` handler.
@@ -79,11 +81,15 @@ export class BroadcastListener {
     if (this.#isClosed) return client.end();
 
     this.#client = client;
-    for (const payload of heldPayloads.splice(0)) this.#dispatch(payload);
+    for (const payload of heldPayloads.splice(0)) {
+      this.#dispatch(payload);
+      if (!this.isConnected)
+        throw new Error("A broadcast that was held back could not be dispatched");
+    }
     const pingTimer = setTimeout(() => {
       client.query("select 1").then(
         () => pingTimer.refresh(),
-        (error: unknown) => this.#handlePingFailure(client, error),
+        (error: unknown) => this.#handleQueryFailure(client, error),
       );
     }, PING_INTERVAL_MS);
     // Started now, so that only a connection that fails at once delays the next.
@@ -100,7 +106,9 @@ export class BroadcastListener {
     await this.#client?.end();
   }
 
-  #handlePingFailure(client: pg.Client, error: unknown): void {
+  /** Ends the connection. The next one subscribes again, and makes the clients refetch. */
+  #handleQueryFailure(client: pg.Client, error: unknown): void {
+    if (!this.#isClosed) this.log.warn({ err: error }, "A query on the LISTEN connection failed");
     if (isQueryTimeout(error)) destroyPooledConnections(this.databaseUrl);
     client.connection.stream.destroy();
   }

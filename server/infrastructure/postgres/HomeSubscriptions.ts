@@ -33,8 +33,9 @@ export class HomeSubscriptions {
   readonly #batcher: Batcher<string, boolean>;
 
   constructor(
-    private readonly client: pg.Client,
+    client: pg.Client,
     isHomeJoined: (homeId: string) => boolean,
+    private readonly onFailure: (error: unknown) => void,
   ) {
     this.#batcher = new Batcher({
       async processBatch(homeIds) {
@@ -52,8 +53,7 @@ export class HomeSubscriptions {
       while (!(await this.#batcher.submit(homeId))) await delay(LOCK_RETRY_DELAY_MS);
       return true;
     } catch (error) {
-      // The next connection subscribes again, and makes the clients refetch.
-      this.client.connection.stream.destroy(error as Error);
+      this.onFailure(error);
       return false;
     }
   }

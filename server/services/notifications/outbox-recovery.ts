@@ -1,4 +1,6 @@
+import { randomUUID } from "node:crypto";
 import { queueJobs } from "../../infrastructure/jobs/job-queue";
+import { getRetryJobKey } from "../../infrastructure/jobs/job-spec";
 import { buildNoticeJobs } from "../../infrastructure/jobs/notice-jobs";
 import { takeAbandonedEntry } from "../../infrastructure/jobs/notice-outbox";
 import type { SweepTask } from "../SweepLoop";
@@ -14,6 +16,7 @@ export const OUTBOX_RECOVERY_TASK: SweepTask = {
       const queuedAt = entry.createdAt.getTime();
       const jobs = buildNoticeJobs(entry.notices).map((job) => ({
         ...job,
+        key: getRetryJobKey({ queuedAt, jobId: randomUUID() }),
         payload: { ...job.payload, queuedAt },
       }));
       await queueJobs(transaction, jobs);
