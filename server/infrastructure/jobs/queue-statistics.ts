@@ -12,7 +12,7 @@ const IS_BACKLOG_UNANALYZED_SQL = `
 
 /**
  * The queue is usually empty when autovacuum analyzes it. The resulting plans scan the whole table
- * for each job fetched or completed, so a sudden backlog of mail would delay every alarm's push.
+ * for each job fetched or completed, so a sudden backlog of mail would delay every push retry.
  */
 export async function analyzeNewBacklog(pool: pg.Pool): Promise<void> {
   const { rowCount } = await pool.query({

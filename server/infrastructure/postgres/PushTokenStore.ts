@@ -1,7 +1,7 @@
 import type { PushToken } from "@sillwatch/contract";
 import type pg from "pg";
 import type { Recipient } from "../../domain/notifications/recipient";
-import { Batcher } from "../Batcher";
+import { createLookupBatcher } from "../lookup-batcher";
 
 type TokensByUserId = Map<string, PushToken[]>;
 
@@ -9,12 +9,7 @@ type TokensByUserId = Map<string, PushToken[]>;
 export class PushTokenStore {
   /** Replaced instead of cleared: V8 keeps a cleared Map's entries until a full collection. */
   #primedTokens: TokensByUserId = new Map();
-  readonly #reader = new Batcher<string[], TokensByUserId>({
-    processBatch: async (userIdLists) => {
-      const tokensByUserId = await this.#readTokens(userIdLists.flat());
-      return userIdLists.map(() => tokensByUserId);
-    },
-    getItemSize: (userIds) => userIds.length,
+  readonly #reader = createLookupBatcher((userIds) => this.#readTokens(userIds), {
     maxBatchSize: 1_000,
     maxQueueLength: 100_000,
   });

@@ -11,7 +11,7 @@ import type { ServiceContext } from "../context";
 import { toHistoryRow } from "./csv-rows";
 import { type HistoryQuery, readEventPage } from "./event-pages";
 
-/** A chunk holds the event loop for a few milliseconds, which is all that an alarm waits. */
+/** Keeps each chunk's hold on the event loop to a few milliseconds. */
 const CHUNK_ROW_COUNT = 250;
 
 /** Exports up to `LIMITS.csvRows` matching events, newest first. */

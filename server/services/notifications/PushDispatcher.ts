@@ -62,11 +62,15 @@ export class PushDispatcher {
 
   async #sendPush(delivery: Delivery, getPayload: PayloadBuilder, queuedAt: number): Promise<void> {
     const { adapters, log } = this.context;
+    if (!adapters.push) {
+      delivery.status = "unavailable";
+      return;
+    }
     const { notice, recipient } = delivery;
     const acceptedStatus = recipient.pushTokens.length > 0 ? "sent" : "unregistered";
     const pushedUserIds = this.#pushedUserIdsByEventId.memo(notice.event.id);
-    if (!adapters.push || pushedUserIds.includes(recipient.userId)) {
-      delivery.status = adapters.push ? acceptedStatus : "unavailable";
+    if (pushedUserIds.includes(recipient.userId)) {
+      delivery.status = acceptedStatus;
       return;
     }
 

@@ -2,12 +2,12 @@ import type { Language, PushToken } from "@sillwatch/contract";
 import type pg from "pg";
 import type { Switches } from "../../../domain/notifications/preferences";
 import type { Recipient } from "../../../domain/notifications/recipient";
-import { Batcher } from "../../Batcher";
+import { createLookupBatcher, type LookupBatcher } from "../../lookup-batcher";
 
 type RecipientsByHomeId = Map<string, Recipient[]>;
 
-/** Takes home ids. The result can also hold the homes of concurrent calls. */
-export type RecipientReader = Batcher<string[], RecipientsByHomeId>;
+/** Keyed by home id. */
+export type RecipientReader = LookupBatcher<Recipient[]>;
 
 /** One row for each push token, or one with a null `token`. Field names would double its size. */
 type RecipientRow = [
@@ -55,14 +55,7 @@ export async function readRecipients(
 }
 
 export function createRecipientReader(pool: pg.Pool): RecipientReader {
-  return new Batcher({
-    async processBatch(homeIdLists) {
-      const recipientsByHomeId = await readRecipients(pool, homeIdLists.flat());
-      return homeIdLists.map(() => recipientsByHomeId);
-    },
-    getItemSize: (homeIds) => homeIds.length,
-    maxBatchSize: 200,
-  });
+  return createLookupBatcher((homeIds) => readRecipients(pool, homeIds), { maxBatchSize: 200 });
 }
 
 function addRecipientRow(recipientLists: Recipient[][], row: RecipientRow): void {
