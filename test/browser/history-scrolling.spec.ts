@@ -70,14 +70,14 @@ test("a row keeps its offset when the pages above it leave the cache", async ({
 }) => {
   await openNumberedHistory({ page, server, openApp }, 700);
   const getOffset = () => getList(page).evaluate((list) => list.scrollTop);
-  await scrollToRow(page, 300);
+  // FlatList estimates a row that it passed before measuring it, so one descent is not exact.
+  for (const index of [300, 10, 300]) await scrollToRow(page, index);
   const expectedOffset = await getOffset();
 
   await scrollToRow(page, 600);
   await scrollToRow(page, 300);
 
-  // FlatList estimates a row that it passed before measuring it. One lost page would be over 3,000 px.
-  expect(Math.abs((await getOffset()) - expectedOffset)).toBeLessThan(500);
+  expect(await getOffset()).toBe(expectedOffset);
 });
 
 test("the way back to the newest event skips the evicted pages", async ({

@@ -16,7 +16,7 @@ async function setUpFailingSubscription() {
   await database.query("alter table homes add constraint refusal check (subscriber_pids = '{}')");
   const socket = await connectSocket(fixture.server, fixture.owner);
   const allowSubscriptions = () => database.query("alter table homes drop constraint refusal");
-  return { ...fixture, database, socket, allowSubscriptions };
+  return { ...fixture, socket, allowSubscriptions };
 }
 
 test("a join whose subscription fails is not acknowledged as live", async () => {
